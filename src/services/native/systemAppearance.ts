@@ -1,0 +1,7 @@
+import { Appearance } from 'react-native';
+
+import type { SystemAppearance } from '../types';
+
+export const systemAppearance: SystemAppearance = {
+  applyTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+};
