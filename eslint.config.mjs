@@ -62,6 +62,15 @@ export default defineConfig(
   typescript.configs.strict,
   { files: ['App.tsx', 'src/**', 'dev/**'], extends: [reactHooks.configs.flat.recommended] },
   { rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  {
+    files: ['**/*.d.ts'],
+    rules: {
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
+  },
   restrictImports(['App.tsx'], []),
   layerConfigs,
   { files: ['**/*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },

@@ -5,8 +5,10 @@ export interface NumberRange {
 
 export const DOSE_RANGE_G: NumberRange = { min: 5, max: 40 };
 export const WATER_RANGE_G: NumberRange = { min: 50, max: 1000 };
+export const ICE_RANGE_G: NumberRange = { min: 1, max: 1000 };
 export const TEMP_RANGE_C: NumberRange = { min: 70, max: 100 };
 export const RATIO_RANGE: NumberRange = { min: 12, max: 20 };
+export const TOTAL_TIME_RANGE_SEC: NumberRange = { min: 1, max: 3599 };
 export const RATING_RANGE: NumberRange = { min: 1, max: 5 };
 
 export const MAX_BEAN_NAME_LENGTH = 60;

@@ -39,7 +39,11 @@ export interface Recipe<Id extends string = string> {
   /** Hot water only; `iceG` is additional. */
   waterG: number;
   iceG?: number;
+  /** Water that is still in the dripper when it is lifted early. */
+  undrainedG?: number;
   tempC: number;
+  /** The author's temperatures by roast level, where published. */
+  roastTempsC?: { light: number; medium: number; dark: number };
   grind: GrindSize;
   totalSec: number;
   brewerSize: string;
@@ -50,7 +54,7 @@ export interface Recipe<Id extends string = string> {
   steps: RecipeStep[];
 }
 
-export function isPourStep(step: RecipeStep): step is PourStep {
+export function isPourStep<Step extends RecipeStep>(step: Step): step is Step & PourStep {
   return step.kind === 'bloom' || step.kind === 'pour';
 }
 
