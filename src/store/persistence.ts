@@ -1,0 +1,89 @@
+import type { PersistConfig, PersistedState } from 'redux-persist';
+import * as v from 'valibot';
+
+import { findRecipe } from '../content/recipes';
+import { activeBrewSchema } from '../domain/activeBrew';
+import { parseJson } from '../domain/schemas';
+import { settingsSchema } from '../domain/settings';
+import { FORMAT_VERSION, STORAGE_KEY_PREFIX } from '../services/storageFormat';
+import type { KeyValueStorage } from '../services/types';
+
+const SETTINGS_KEY = `${STORAGE_KEY_PREFIX}settings`;
+const ACTIVE_BREW_KEY = `${STORAGE_KEY_PREFIX}activeBrew`;
+
+const persistMetadataSchema = v.object({
+  version: v.literal(FORMAT_VERSION),
+  rehydrated: v.boolean(),
+});
+const storedSettingsSchema = v.object({
+  ...settingsSchema.entries,
+  _persist: persistMetadataSchema,
+});
+const storedActiveBrewSchema = v.object({
+  brew: v.nullable(
+    v.pipe(
+      activeBrewSchema,
+      v.check(brew => findRecipe(brew.recipeId) !== null),
+    ),
+  ),
+  _persist: persistMetadataSchema,
+});
+
+export interface StoredSlice {
+  key: string;
+  state: PersistedState;
+}
+
+export interface StoredSlices {
+  settings: StoredSlice;
+  activeBrew: StoredSlice;
+}
+
+/** An unreadable value is copied to another key, because redux-persist will overwrite it. */
+async function readSlice(
+  storage: KeyValueStorage,
+  key: string,
+  schema: v.GenericSchema<unknown, PersistedState>,
+): Promise<StoredSlice> {
+  const text = await storage.getItem(key);
+  if (text === null) {
+    return { key, state: undefined };
+  }
+  const state = parseJson(schema, text);
+  if (state === null) {
+    await storage.setItem(`${key}:unreadable:${Date.now()}`, text);
+  }
+  return { key, state: state ?? undefined };
+}
+
+/**
+ * Reads the slices before the store exists. redux-persist treats a failed or slow read as an
+ * empty one and then writes the defaults over the stored value; this function rejects instead.
+ */
+export async function readStoredSlices(storage: KeyValueStorage): Promise<StoredSlices> {
+  const [settings, activeBrew] = await Promise.all([
+    readSlice(storage, SETTINGS_KEY, storedSettingsSchema),
+    readSlice(storage, ACTIVE_BREW_KEY, storedActiveBrewSchema),
+  ]);
+  return { settings, activeBrew };
+}
+
+export function createPersistConfig<State>(
+  storage: KeyValueStorage,
+  slice: StoredSlice,
+): PersistConfig<State> {
+  return {
+    key: slice.key,
+    keyPrefix: '',
+    version: FORMAT_VERSION,
+    timeout: 0,
+    getStoredState: async () => slice.state,
+    // The default serializer nests JSON strings inside JSON. This stores one plain document.
+    serialize: false,
+    storage: {
+      getItem: key => storage.getItem(key),
+      setItem: (key, state) => storage.setItem(key, JSON.stringify(state)),
+      removeItem: key => storage.removeItem(key),
+    },
+  };
+}
