@@ -1,0 +1,15 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '../../theme';
+import { useContentInsets } from './useContentInsets';
+
+/** The scrolling content of a screen that has no text field and no footer. */
+export function ScreenBody({ children }: PropsWithChildren) {
+  const contentInsets = useContentInsets();
+  return (
+    <ScrollView contentContainerStyle={[contentInsets, styles.content]}>{children}</ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.md } });
