@@ -1,0 +1,77 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Coffee from 'lucide-react-native/icons/coffee';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../components/ui/AppText';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
+import { useBottomInset } from '../components/ui/useContentInsets';
+import { type AppTheme, RADII, SPACING, TAB_BAR_HEIGHT, useThemedStyles } from '../theme';
+
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+const TABS = [
+  { routeName: 'Home', labelKey: 'common.tabs.brew', icon: Coffee },
+  { routeName: 'Journal', labelKey: 'common.tabs.journal', icon: CalendarDays },
+  { routeName: 'Learn', labelKey: 'common.tabs.learn', icon: BookOpen },
+] as const;
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(buildStyles);
+  const bottomInset = useBottomInset();
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
+      {TABS.map(({ routeName, labelKey, icon }) => {
+        const isSelected = state.routeNames[state.index] === routeName;
+        const color = isSelected ? 'onPrimary' : 'onSurfaceVariant';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            label={t(labelKey)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Icon icon={icon} color={color} />
+            <AppText
+              variant="secondaryStrong"
+              color={color}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
+              {t(labelKey)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const buildStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    bar: {
+      position: 'absolute',
+      left: SPACING.md,
+      right: SPACING.md,
+      height: TAB_BAR_HEIGHT,
+      flexDirection: 'row',
+      padding: SPACING.sm,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surfaceContainerHigh,
+      boxShadow: `0 6px 18px ${colors.shadow}`,
+    },
+    tab: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+      borderRadius: RADII.tile,
+    },
+    selectedTab: { backgroundColor: colors.primary },
+  });
