@@ -1,0 +1,18 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../App';
+import { createPreviewServices } from './createPreviewServices';
+
+const query = new URLSearchParams(location.search);
+const services = createPreviewServices({
+  alertPermission: query.get('notifications') === 'denied' ? 'denied' : 'granted',
+});
+
+// A phone has its fonts from the start.
+await Promise.all([...document.fonts].map(font => font.load()));
+
+const rootElement = document.getElementById('root');
+if (rootElement === null) {
+  throw new Error('index.html has no element with id "root"');
+}
+createRoot(rootElement).render(<App services={services} />);

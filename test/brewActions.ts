@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { START_DELAY_MS } from '../src/domain/activeBrew';
+import { createRunningBrew } from './fixtures/brews';
+import { LAUNCH_TIME_MS } from './fixtures/clock';
+import { advanceTime, press } from './renderApp';
+
+/** Opens Recipe Detail from Home. */
+export async function openRecipe(brewerName = 'Cone dripper', recipeName = 'One-cup five pours') {
+  await press(new RegExp(`^${brewerName},`));
+  await press(new RegExp(`^${recipeName},`));
+}
+
+/** Starts a brew from Home and waits for the count-in, so that the timer is at 0:00. */
+export async function beginBrew(brewerName?: string, recipeName?: string) {
+  await openRecipe(brewerName, recipeName);
+  await press('Start brew');
+  await advanceTime(START_DELAY_MS);
+}
+
+/** A stored brew that is `elapsedSec` into its recipe when the app launches. */
+export function createBrewAt(
+  elapsedSec: number,
+  overrides?: Parameters<typeof createRunningBrew>[0],
+) {
+  return createRunningBrew({ startedAt: LAUNCH_TIME_MS - elapsedSec * 1000, ...overrides });
+}
+
+export function getHeading(name: string | RegExp) {
+  return screen.getByRole('heading', { name });
+}
