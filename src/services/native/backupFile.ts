@@ -44,6 +44,7 @@ async function shareFile(fileName: string, text: string): Promise<'shared' | 'ca
   if (Platform.OS === 'ios') {
     await discardExport();
   }
+  // On Android, `success` can also be false when the receiving app sets no activity result.
   return success ? 'shared' : 'cancelled';
 }
 
