@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { FALLBACK_LANGUAGE } from './language';
+import { de } from './locales/de';
 import { en } from './locales/en';
 
 declare module 'i18next' {
@@ -15,7 +16,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, de: { translation: de } },
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
   initAsync: false,
