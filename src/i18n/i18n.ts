@@ -6,6 +6,9 @@ import { createInstance } from 'i18next';
 import { FALLBACK_LANGUAGE } from './language';
 import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { pt } from './locales/pt';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,7 +19,13 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: en }, de: { translation: de } },
+  resources: {
+    en: { translation: en },
+    es: { translation: es },
+    de: { translation: de },
+    fr: { translation: fr },
+    pt: { translation: pt },
+  },
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
   initAsync: false,
