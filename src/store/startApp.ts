@@ -5,6 +5,7 @@ import { i18n } from '../i18n/i18n';
 import { resolveLanguage } from '../i18n/language';
 import { STORAGE_TIMEOUT_MS, withTimeout } from '../services/asyncCalls';
 import type { AppServices } from '../services/types';
+import { startAnalyticsTracking } from './analyticsTracking';
 import { reportSettingsWriteFailure } from './deviceSlice';
 import { startDeviceTracking } from './deviceTracking';
 import { loadJournal } from './journal/journalThunks';
@@ -65,6 +66,7 @@ export async function startApp(services: AppServices): Promise<RunningApp> {
   // Each effect relies on the state that the ones before it have set.
   const stopDeviceTracking = startDeviceTracking(context);
   startSettingsEffects(context);
+  startAnalyticsTracking(context);
   const stopBrewRecovery = startBrewRecovery(context);
   const stopLockScreenSync = startLockScreenSync(context);
   const stopStepClock = startStepClock(context);

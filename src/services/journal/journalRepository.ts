@@ -21,6 +21,22 @@ function getEntryKey(entryId: string): string {
   return ENTRY_KEY_PREFIX + entryId;
 }
 
+async function readEntryKeys(storage: KeyValueStorage): Promise<string[]> {
+  const allKeys = await withTimeout(storage.getAllKeys(), STORAGE_TIMEOUT_MS);
+  return allKeys.filter(key => key.startsWith(ENTRY_KEY_PREFIX));
+}
+
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
+    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
+  );
+}
+
+/** Throws for an entry that `readJournal` could not read back. */
+function serializeEntry(entry: BrewEntry): string {
+  return JSON.stringify(v.parse(storedEntrySchema, { version: FORMAT_VERSION, entry }));
+}
+
 /**
  * Reads every entry. Ids are time-ordered (UUID version 7), so the first batch holds the newest
  * entries; `onFirstBatch` receives them early where more batches follow.
@@ -29,17 +45,12 @@ export async function readJournal(
   storage: KeyValueStorage,
   onFirstBatch?: (entries: BrewEntry[]) => void,
 ): Promise<StoredJournal> {
-  const allKeys = await withTimeout(storage.getAllKeys(), STORAGE_TIMEOUT_MS);
-  const keys = allKeys
-    .filter(key => key.startsWith(ENTRY_KEY_PREFIX))
-    .sort()
-    .reverse();
+  const keys = (await readEntryKeys(storage)).sort().reverse();
   const journal: StoredJournal = { entries: [], unreadableCount: 0 };
-  for (let offset = 0; offset < keys.length; offset += BATCH_SIZE) {
-    if (offset === BATCH_SIZE) {
+  for (const [batchIndex, batchKeys] of splitIntoBatches(keys).entries()) {
+    if (batchIndex === 1) {
       onFirstBatch?.([...journal.entries]);
     }
-    const batchKeys = keys.slice(offset, offset + BATCH_SIZE);
     const values = await withTimeout(storage.getMany(batchKeys), STORAGE_TIMEOUT_MS);
     for (const text of Object.values(values).filter(value => value !== null)) {
       const storedEntry = parseJson(storedEntrySchema, text);
@@ -53,14 +64,27 @@ export async function readJournal(
   return journal;
 }
 
-/** Rejects an entry that `readJournal` could not read back. */
 export async function writeEntry(storage: KeyValueStorage, entry: BrewEntry): Promise<void> {
-  const storedEntry = v.parse(storedEntrySchema, { version: FORMAT_VERSION, entry });
-  await storage.setItem(getEntryKey(entry.id), JSON.stringify(storedEntry));
+  await storage.setItem(getEntryKey(entry.id), serializeEntry(entry));
+}
+
+/** A failure leaves the earlier batches written. */
+export async function writeEntries(storage: KeyValueStorage, entries: BrewEntry[]): Promise<void> {
+  for (const batch of splitIntoBatches(entries)) {
+    const values = batch.map(entry => [getEntryKey(entry.id), serializeEntry(entry)] as const);
+    await withTimeout(storage.setMany(Object.fromEntries(values)), STORAGE_TIMEOUT_MS);
+  }
 }
 
 export async function removeEntry(storage: KeyValueStorage, entryId: string): Promise<void> {
   await storage.removeItem(getEntryKey(entryId));
+}
+
+/** Also removes unreadable entry values. A failure leaves the earlier batches removed. */
+export async function removeAllEntries(storage: KeyValueStorage): Promise<void> {
+  for (const batchKeys of splitIntoBatches(await readEntryKeys(storage))) {
+    await withTimeout(storage.removeMany(batchKeys), STORAGE_TIMEOUT_MS);
+  }
 }
 
 export async function hasEntry(storage: KeyValueStorage, entryId: string): Promise<boolean> {

@@ -2,44 +2,88 @@ import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/t
 
 import type { BrewEntry } from '../../domain/brewEntry';
 import type { StoredJournal } from '../../services/journal/journalRepository';
+import type { JournalTask, JournalTaskResult } from './journalTask';
 
-interface JournalLoadState {
+interface JournalMetadata {
   status: 'loading' | 'loaded' | 'failed';
   unreadableCount: number;
+  /** The load may have read these entries before they were saved or deleted. */
+  idsChangedDuringLoad: string[];
+  activeTask: JournalTask | null;
+  /** Kept until it is dismissed, so that leaving Settings does not hide a failure. */
+  taskResult: JournalTaskResult | null;
 }
 
 export const entryAdapter = createEntityAdapter<BrewEntry>();
 
+function recordChange(state: JournalMetadata, entryId: string): void {
+  if (state.status === 'loading') {
+    state.idsChangedDuringLoad.push(entryId);
+  }
+}
+
+function omitChangedEntries(state: JournalMetadata, loadedEntries: BrewEntry[]): BrewEntry[] {
+  const changedIds = new Set(state.idsChangedDuringLoad);
+  return loadedEntries.filter(entry => !changedIds.has(entry.id));
+}
+
 export const journalSlice = createSlice({
   name: 'journal',
-  initialState: entryAdapter.getInitialState<JournalLoadState>({
+  initialState: entryAdapter.getInitialState<JournalMetadata>({
     status: 'loading',
     unreadableCount: 0,
+    idsChangedDuringLoad: [],
+    activeTask: null,
+    taskResult: null,
   }),
   reducers: {
     beginLoad(state) {
       state.status = 'loading';
+      state.idsChangedDuringLoad = [];
     },
-    // `addMany` keeps an entry that was saved while the load was in progress.
     addNewestEntries(state, action: PayloadAction<BrewEntry[]>) {
-      entryAdapter.addMany(state, action.payload);
+      entryAdapter.setMany(state, omitChangedEntries(state, action.payload));
     },
-    completeLoad(state, action: PayloadAction<StoredJournal>) {
-      entryAdapter.addMany(state, action.payload.entries);
-      state.unreadableCount = action.payload.unreadableCount;
+    completeLoad(state, { payload: journal }: PayloadAction<StoredJournal>) {
+      const savedEntries = state.idsChangedDuringLoad.flatMap(id => state.entities[id] ?? []);
+      entryAdapter.setAll(state, [...omitChangedEntries(state, journal.entries), ...savedEntries]);
+      state.unreadableCount = journal.unreadableCount;
       state.status = 'loaded';
+      state.idsChangedDuringLoad = [];
     },
     failLoad(state) {
       state.status = 'failed';
+      state.idsChangedDuringLoad = [];
     },
     setEntry(state, action: PayloadAction<BrewEntry>) {
       entryAdapter.setOne(state, action.payload);
+      recordChange(state, action.payload.id);
     },
     unsetEntry(state, action: PayloadAction<string>) {
       entryAdapter.removeOne(state, action.payload);
+      recordChange(state, action.payload);
+    },
+    unsetAllEntries(state) {
+      entryAdapter.removeAll(state);
+      state.unreadableCount = 0;
+    },
+    setActiveTask(state, action: PayloadAction<JournalTask | null>) {
+      state.activeTask = action.payload;
+    },
+    setTaskResult(state, action: PayloadAction<JournalTaskResult | null>) {
+      state.taskResult = action.payload;
     },
   },
 });
 
-export const { beginLoad, addNewestEntries, completeLoad, failLoad, setEntry, unsetEntry } =
-  journalSlice.actions;
+export const {
+  beginLoad,
+  addNewestEntries,
+  completeLoad,
+  failLoad,
+  setEntry,
+  unsetEntry,
+  unsetAllEntries,
+  setActiveTask,
+  setTaskResult,
+} = journalSlice.actions;
