@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
+import { useDrainingSec } from '../../../hooks/useDrainingSec';
+import { formatDuration, joinDetails } from '../../../i18n/formatters';
+import type { CurrentBrew } from '../../../store/timer/timerSelectors';
+import { type ColorRole, ICON_SIZES, SPACING, TOUCH_TARGET } from '../../../theme';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
+
+const BANNERS = {
+  prompt: { icon: Timer, container: 'secondaryContainer', content: 'onSecondaryContainer' },
+  result: { icon: Check, container: 'tertiaryContainer', content: 'onTertiaryContainer' },
+} satisfies Record<string, { icon: LucideIcon; container: ColorRole; content: ColorRole }>;
+
+function Banner({ variant, text }: { variant: keyof typeof BANNERS; text: string }) {
+  const { icon, container, content } = BANNERS[variant];
+  return (
+    <Card shape="tile" color={container} style={styles.banner}>
+      <Icon icon={icon} size={ICON_SIZES.small} color={content} />
+      <AppText variant="secondaryStrong" color={content} style={styles.text}>
+        {text}
+      </AppText>
+    </Card>
+  );
+}
+
+/** Lets the user mark the real end of a drawdown that outlasted the timer. */
+export function DrainingPrompt({ timedBrew }: { timedBrew: CurrentBrew }) {
+  const { t } = useTranslation();
+  const { control, setValue } = useBrewFormContext();
+  const timeInput = useWatch({ control, name: 'totalSec' });
+  const drainingSec = useDrainingSec(timedBrew);
+  const [markedSec, setMarkedSec] = useState<number | null>(null);
+
+  function markEnd(totalSec: number): void {
+    setMarkedSec(totalSec);
+    setValue('totalSec', totalSec, USER_EDIT);
+    setValue('isTimeMeasured', true, USER_EDIT);
+  }
+
+  if (markedSec !== null && markedSec === timeInput) {
+    const text = t('logBrew.draining.result', { time: formatDuration(markedSec) });
+    return (
+      <View accessible role="status" aria-live="polite">
+        <Banner variant="result" text={text} />
+      </View>
+    );
+  }
+  if (drainingSec === null || markedSec !== null) {
+    return null;
+  }
+  const prompt = t('logBrew.draining.prompt');
+  return (
+    <Touchable label={prompt} onPress={() => markEnd(drainingSec)}>
+      <Banner variant="prompt" text={joinDetails([prompt, formatDuration(drainingSec)])} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,70 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { type BundledRecipe, findRecipe, listBrewerRecipes } from '../../../content/recipes';
+import type { BrewDraft } from '../../../domain/brewDraft';
+import type { BrewerId } from '../../../domain/recipe';
+import { listRecipeFigures } from '../../../domain/recipeFigures';
+import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { formatDuration, joinDetails } from '../../../i18n/formatters';
+import { OptionList } from '../../ui/OptionSheet';
+import { Sheet } from '../../ui/Sheet';
+import { BrewerPicker } from './BrewerPicker';
+
+interface RecipeSheetProps {
+  initialDraft: BrewDraft;
+  onClose(): void;
+}
+
+export function RecipeSheet({ initialDraft, onClose }: RecipeSheetProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { control, getValues, setValue } = useBrewFormContext();
+  const [brewerId, recipeId] = useWatch({ control, name: ['brewerId', 'recipeId'] });
+  const recipeOptions = listBrewerRecipes(brewerId).map(recipe => ({
+    value: recipe,
+    label: t(`recipes.${recipe.id}.name`),
+    description: joinDetails([
+      formatters.formatWeight(recipe.doseG),
+      formatters.formatWeight(recipe.waterG),
+      formatDuration(recipe.totalSec),
+    ]),
+  }));
+
+  function selectBrewer(selectedId: BrewerId): void {
+    if (selectedId !== brewerId) {
+      setValue('brewerId', selectedId, USER_EDIT);
+      setValue('recipeId', null, USER_EDIT);
+    }
+  }
+
+  function fillFigures(recipe: BundledRecipe): void {
+    const draftState = { draft: getValues(), initialDraft, units: formatters };
+    for (const { name, value } of listRecipeFigures(recipe, draftState)) {
+      setValue(name, value, USER_EDIT);
+      if (name === 'totalSec') {
+        setValue('isTimeMeasured', false, USER_EDIT);
+      }
+    }
+  }
+
+  function selectRecipe(recipe: BundledRecipe | null): void {
+    setValue('recipeId', recipe?.id ?? null, USER_EDIT);
+    if (recipe !== null) {
+      fillFigures(recipe);
+    }
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('logBrew.recipe.title')} onClose={onClose}>
+      <BrewerPicker selectedId={brewerId} onSelect={selectBrewer} />
+      <OptionList
+        options={[...recipeOptions, { value: null, label: t('logBrew.recipe.none') }]}
+        selectedValue={findRecipe(recipeId)}
+        onSelect={selectRecipe}
+      />
+    </Sheet>
+  );
+}

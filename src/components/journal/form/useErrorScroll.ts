@@ -1,0 +1,49 @@
+import { createContext, useRef, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import type { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import type { BrewDraft } from '../../../domain/brewDraft';
+import { ignoreFailure } from '../../../services/asyncCalls';
+import { useServices } from '../../../services/ServicesContext';
+
+/** The fields that can be invalid, from the top of the form down. */
+const FIELD_ORDER = [
+  'date',
+  'tagText',
+  'tags',
+  'notes',
+  'beanName',
+  'doseG',
+  'waterG',
+  'iceG',
+  'tempC',
+  'grindSetting',
+  'totalSec',
+] as const;
+
+export type AnchorName = (typeof FIELD_ORDER)[number];
+
+/** The view of each mounted `FieldAnchor`. */
+export const AnchorsContext = createContext(new Map<AnchorName, View | null>());
+
+export function useErrorScroll() {
+  const { stepFeedback } = useServices();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const [anchors] = useState(() => new Map<AnchorName, View | null>());
+
+  /** Scrolls to the topmost invalid field and passes its message to the screen reader. */
+  function revealFirstError(errors: FieldErrors<BrewDraft>): void {
+    const name = FIELD_ORDER.find(fieldName => errors[fieldName] !== undefined);
+    if (name === undefined || contentRef.current === null) {
+      return;
+    }
+    anchors
+      .get(name)
+      ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    void ignoreFailure(() => stepFeedback.announceText(errors[name]?.message ?? ''));
+  }
+
+  return { scrollRef, contentRef, anchors, revealFirstError };
+}
