@@ -1,12 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { type ColorRole, RADII, SPACING, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+
+/** On a narrower window, the title needs the chevron's space. */
+const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
 
 interface LinkCardProps {
   title: string;
@@ -19,6 +22,7 @@ interface LinkCardProps {
 export function LinkCard({ title, summary, badge, badgeColor, onPress }: LinkCardProps) {
   const { colors } = useAppTheme();
   const hasLargeText = useHasLargeText();
+  const hasChevron = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_CHEVRON;
   return (
     <PressableCard label={`${title}. ${summary}`} onPress={onPress} style={styles.card}>
       {!hasLargeText && (
@@ -30,7 +34,7 @@ export function LinkCard({ title, summary, badge, badgeColor, onPress }: LinkCar
           {summary}
         </AppText>
       </View>
-      <Icon icon={ChevronRight} />
+      {hasChevron && <Icon icon={ChevronRight} />}
     </PressableCard>
   );
 }

@@ -13,7 +13,7 @@ const HEIGHT = 270;
 const PLOT_LEFT = 36;
 const COLUMN_WIDTH = 32;
 const FIRST_COLUMN_CENTER = 56;
-const BAR_WIDTH = 25;
+const BAR_WIDTH = 27;
 /** Moves a baseline so that the text is centered on its anchor. */
 const BASELINE_OFFSET = 4.5;
 

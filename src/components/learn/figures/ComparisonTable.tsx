@@ -67,7 +67,7 @@ const buildStyles = ({ colors }: AppTheme) =>
       borderBottomWidth: 1,
       borderColor: colors.overlay,
     },
-    cells: { flexDirection: 'row', gap: SPACING.xs },
+    cells: { flexDirection: 'row', gap: SPACING.md },
     cell: { flex: 1 },
     headerCell: { flex: 1, alignItems: 'center', gap: SPACING.xs },
     artwork: { width: '70%', maxWidth: 80 },
