@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { App } from '../App';
 import { createFakeServices, type FakeServices } from './fakes/fakeServices';
@@ -20,8 +21,12 @@ export async function typeText(label: string | RegExp, text: string) {
   await advanceTime(0);
 }
 
-async function launchApp(services: FakeServices) {
-  render(<App services={services} />);
+async function launchApp(services: FakeServices, onCommit: () => void) {
+  render(
+    <Profiler id="App" onRender={onCommit}>
+      <App services={services} />
+    </Profiler>,
+  );
   await advanceTime(0);
 }
 
@@ -40,17 +45,19 @@ export async function renderApp({
   jest.useFakeTimers({ now: nowMs });
   const services = createFakeServices(buildStoredValues(storedData));
   configureServices?.(services);
-  await launchApp(services);
+  const onCommit = jest.fn();
+  await launchApp(services, onCommit);
 
   return {
     services,
+    onCommit,
 
     /** Kills the app, lets `downtimeMs` pass and launches it again. */
     async relaunchApp(downtimeMs = 0) {
       screen.unmount();
       await advanceTime(0);
       jest.setSystemTime(Date.now() + downtimeMs);
-      await launchApp(services);
+      await launchApp(services, onCommit);
     },
 
     /** Locks the phone for `durationMs`: the clock moves, but no timer runs. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Speech from 'lucide-react-native/icons/speech';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -13,8 +14,14 @@ const SOUND_ICONS = { chime: Volume2, voice: Speech, off: VolumeX };
 
 export function TimerHeader({ title }: { title: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const stepSound = useAppSelector(state => state.settings.stepSound);
   const [isSoundSheetOpen, setIsSoundSheetOpen] = useState(false);
+  const minimizeAction = {
+    icon: ChevronDown,
+    label: t('timer.controls.minimize'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+  };
   const soundAction = {
     icon: SOUND_ICONS[stepSound],
     label: t('timer.sound.control', { sound: t(`timer.sound.${stepSound}.name`) }),
@@ -22,11 +29,7 @@ export function TimerHeader({ title }: { title: string }) {
   };
   return (
     <>
-      <ScreenHeader
-        title={title}
-        back={{ icon: ChevronDown, label: t('timer.controls.minimize') }}
-        actions={[soundAction]}
-      />
+      <ScreenHeader title={title} back={minimizeAction} actions={[soundAction]} />
       {isSoundSheetOpen && <StepSoundSheet onClose={() => setIsSoundSheetOpen(false)} />}
     </>
   );

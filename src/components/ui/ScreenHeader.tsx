@@ -18,8 +18,8 @@ interface HeaderAction {
 
 interface ScreenHeaderProps {
   title?: string;
-  /** Replaces the icon and label of the button that leaves the screen. */
-  back?: Omit<HeaderAction, 'onPress'>;
+  /** Overrides the button that leaves the screen. */
+  back?: Partial<HeaderAction>;
   actions?: HeaderAction[];
 }
 
@@ -32,9 +32,10 @@ export function ScreenHeader({ title, back, actions = [] }: ScreenHeaderProps) {
     <View style={styles.header}>
       <View style={sideStyle}>
         <IconButton
-          icon={back?.icon ?? ChevronLeft}
-          label={back?.label ?? t('common.back')}
+          icon={ChevronLeft}
+          label={t('common.back')}
           onPress={navigation.goBack}
+          {...back}
         />
       </View>
       <View style={styles.title}>
