@@ -10,6 +10,8 @@ import type { KeyValueStorage } from '../src/services/types';
 import { BEAN_NAMES, GRIND_CLICKS, TASTINGS } from './sampleTastings';
 
 const PREVIEW_ENTRY_COUNT = 140;
+/** Its newest entry is the starter recipe with a fault tag, so that advice shows. */
+const DEFAULT_SEED = 6137;
 const SEEDED_KEY = 'preview:isJournalSeeded';
 const ENTRIES_PER_BEAN = 12;
 const BREW_HOURS = [7, 10, 14];
@@ -78,7 +80,11 @@ function generateEntry(startTime: Date, beanName: string, random: Random): BrewE
  * `entryCount` valid entries that end on `endDate` (YYYY-MM-DD), newest first, with notes of about
  * 100 characters. The same arguments give the same entries and ids in the same time zone.
  */
-export function generateJournal(entryCount: number, endDate: string, seed = 1): BrewEntry[] {
+export function generateJournal(
+  entryCount: number,
+  endDate: string,
+  seed = DEFAULT_SEED,
+): BrewEntry[] {
   const random = createRandom(seed);
   const entries: BrewEntry[] = [];
   for (let dayOffset = 0; entries.length < entryCount; dayOffset += 1) {
