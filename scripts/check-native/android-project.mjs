@@ -38,6 +38,7 @@ function* checkMainManifest() {
 
   const expectedAttributes = [
     [application, 'android:allowBackup', 'false'],
+    [application, 'android:enableOnBackInvokedCallback', 'false'],
     [application, 'android:localeConfig', '@xml/locales_config'],
     [activity, 'android:screenOrientation', 'portrait'],
     [activity, 'android:theme', '@style/BootTheme'],

@@ -139,6 +139,12 @@ describe('check:native', () => {
     expectFailure('android-project', 'unexpected android.permission.CAMERA');
   });
 
+  it('reports a manifest that leaves predictive back enabled', () => {
+    replaceText(MANIFEST, 'android:enableOnBackInvokedCallback="false"', '');
+
+    expectFailure('android-project', 'android:enableOnBackInvokedCallback');
+  });
+
   it('reports a chime without a sound file', () => {
     rmSync(resolveCopy('assets/sounds/chime_stop.wav'));
 
