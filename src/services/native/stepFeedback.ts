@@ -1,5 +1,5 @@
 import Speech from '@mhpdev/react-native-speech';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import Sound from 'react-native-sound';
 
@@ -30,8 +30,10 @@ async function playChime(chime: Chime): Promise<void> {
 }
 
 async function speakText(text: string, languageTag: string): Promise<void> {
+  // Each platform's normal speed. The library's default of 0.5 is half speed on Android.
+  const rate = Platform.OS === 'ios' ? 0.5 : 1;
   await Speech.stop();
-  await Speech.speak(text, { language: languageTag, ducking: false, silentMode: 'obey' });
+  await Speech.speak(text, { language: languageTag, rate, ducking: false, silentMode: 'obey' });
 }
 
 export const stepFeedback: StepFeedback = {

@@ -1,5 +1,5 @@
 import Speech from '@mhpdev/react-native-speech';
-import { AccessibilityInfo, NativeModules } from 'react-native';
+import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { stepFeedback } from '../../../src/services/native/stepFeedback';
@@ -21,7 +21,10 @@ jest.mock('react-native-sound', () => {
 
 const { prepare, play, release } = NativeModules.RNSound;
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  Platform.OS = 'ios';
+});
 
 describe('chimes', () => {
   it.each(['pour', 'stop', 'done'] as const)('plays the bundled %s chime', async chime => {
@@ -59,9 +62,22 @@ describe('speech', () => {
 
     expect(Speech.speak).toHaveBeenCalledWith('Despeje', {
       language: 'pt-BR',
+      rate: expect.any(Number),
       ducking: false,
       silentMode: 'obey',
     });
+  });
+
+  it.each([
+    ['ios', 0.5],
+    ['android', 1],
+  ] as const)('speaks at the normal rate of %s', async (platform, expectedRate) => {
+    Platform.OS = platform;
+
+    await stepFeedback.speakText('Wait', 'en-US');
+
+    const [, options] = jest.mocked(Speech.speak).mock.lastCall;
+    expect(options.rate).toBe(expectedRate);
   });
 
   it('stops earlier speech first', async () => {
