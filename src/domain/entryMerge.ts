@@ -21,22 +21,22 @@ function indexNewestById(entries: BrewEntry[]): Map<string, BrewEntry> {
   return entriesById;
 }
 
-/** Merges by id. The later `updatedAt` wins, and a tie keeps the stored entry. */
+/**
+ * `mergedEntries` has one entry for each incoming id: the stored or incoming one with the latest
+ * `updatedAt`. A tie keeps the stored entry.
+ */
 export function mergeEntries(
   storedEntries: BrewEntry[],
   incomingEntries: BrewEntry[],
-): { changedEntries: BrewEntry[]; counts: MergeCounts } {
-  const storedById = indexNewestById(storedEntries);
-  const changedEntries = [...indexNewestById(incomingEntries).values()].filter(entry =>
-    isNewerThan(entry, storedById.get(entry.id)),
-  );
-  const updatedCount = changedEntries.filter(entry => storedById.has(entry.id)).length;
+): { mergedEntries: BrewEntry[]; counts: MergeCounts } {
+  const incomingIds = new Set(incomingEntries.map(entry => entry.id));
+  const matchedEntries = storedEntries.filter(entry => incomingIds.has(entry.id));
+  const mergedById = indexNewestById([...matchedEntries, ...incomingEntries]);
+  const addedCount = incomingIds.size - matchedEntries.length;
+  const updatedCount = matchedEntries.filter(entry => mergedById.get(entry.id) !== entry).length;
+  const skippedCount = incomingEntries.length - addedCount - updatedCount;
   return {
-    changedEntries,
-    counts: {
-      addedCount: changedEntries.length - updatedCount,
-      updatedCount,
-      skippedCount: incomingEntries.length - changedEntries.length,
-    },
+    mergedEntries: [...mergedById.values()],
+    counts: { addedCount, updatedCount, skippedCount },
   };
 }

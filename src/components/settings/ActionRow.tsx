@@ -23,8 +23,8 @@ export function ActionRow({ value, isBusy = false, onPress, ...rowProps }: Actio
     <Touchable
       label={hasValue ? `${rowProps.label}, ${value}` : rowProps.label}
       aria-busy={isBusy}
-      disabled={hasActiveTask}
-      onPress={() => onPress()}
+      disabled={hasActiveTask && !isBusy}
+      onPress={isBusy ? undefined : () => onPress()}
     >
       <SettingsRow {...rowProps} hasWideControl={hasValue}>
         <View style={styles.trailing}>

@@ -19,9 +19,8 @@ export function BrewingSettings() {
   const { weightUnit, tempUnit, stepSound } = useAppSelector(state => state.settings);
   const [isSoundSheetOpen, setSoundSheetOpen] = useState(false);
 
-  function buildSegment<Unit extends WeightUnit | TempUnit>(value: Unit) {
-    const unit: WeightUnit | TempUnit = value;
-    return { value, label: t(`settings.units.${unit}`), symbol: t(`common.units.${unit}`) };
+  function describeUnit(unit: WeightUnit | TempUnit) {
+    return { label: t(`settings.units.${unit}`), symbol: t(`common.units.${unit}`) };
   }
 
   return (
@@ -30,7 +29,7 @@ export function BrewingSettings() {
         <SettingsRow icon={Scale} label={t('settings.units.weight')} hasWideControl>
           <SegmentedControl
             label={t('settings.units.weight')}
-            segments={WEIGHT_UNITS.map(buildSegment)}
+            segments={WEIGHT_UNITS.map(value => ({ value, ...describeUnit(value) }))}
             selectedValue={weightUnit}
             onSelect={value => dispatch(changeSettings({ weightUnit: value }))}
           />
@@ -38,7 +37,7 @@ export function BrewingSettings() {
         <SettingsRow icon={Thermometer} label={t('common.fields.temp')} hasWideControl>
           <SegmentedControl
             label={t('common.fields.temp')}
-            segments={TEMP_UNITS.map(buildSegment)}
+            segments={TEMP_UNITS.map(value => ({ value, ...describeUnit(value) }))}
             selectedValue={tempUnit}
             onSelect={value => dispatch(changeSettings({ tempUnit: value }))}
           />

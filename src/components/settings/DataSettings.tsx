@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Download from 'lucide-react-native/icons/download';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function DataSettings() {
           onChange={isOn => dispatch(changeSettings({ analyticsEnabled: isOn }))}
         />
         <ActionRow
-          icon={Trash2}
+          icon={Trash}
           label={t('settings.deleteAll.title')}
           isDestructive
           isBusy={activeTask === 'deleteAll'}

@@ -56,6 +56,7 @@ export function SegmentedControl<Value extends string>({
 const buildStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     track: {
+      minWidth: '38%',
       flexDirection: 'row',
       flexWrap: 'wrap',
       marginVertical: SPACING.sm,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { type BrewEntry, brewEntrySchema } from '../../domain/brewEntry';
 import { toLocalDate } from '../../domain/localDate';
+import { parseJson } from '../../domain/schemas';
 import { withTimeout } from '../asyncCalls';
 import { FORMAT_VERSION } from '../storageFormat';
 import type { PickedFile } from '../types';
@@ -58,14 +59,9 @@ export function parseBackup(text: string): ParsedBackup {
   if (jsonText === '') {
     return { cause: 'emptyFile' };
   }
-  let backup: unknown;
-  try {
-    backup = JSON.parse(jsonText);
-  } catch {
+  const backup = parseJson(headerSchema, jsonText);
+  if (backup === null) {
     return { cause: jsonText.includes(`"${FORMAT_NAME}"`) ? 'damaged' : 'wrongFile' };
-  }
-  if (!v.is(headerSchema, backup)) {
-    return { cause: 'wrongFile' };
   }
   if (backup.version > FORMAT_VERSION) {
     return { cause: 'newerVersion' };

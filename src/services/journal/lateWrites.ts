@@ -4,22 +4,33 @@ import type { KeyValueStorage } from '../types';
 /** New values by storage key. Null stands for a removal. */
 type Changes = Record<string, string | null>;
 
+interface LateWrite {
+  changes: Changes;
+  /** The changes that have succeeded since the write timed out. */
+  newerChanges: Changes;
+}
+
+interface LateWriteHandlers {
+  /** The write may or may not have taken effect. */
+  onTimeout(): void;
+  /** `reapplyNewerChanges` restores what the write has overwritten. */
+  onSettle(reapplyNewerChanges: () => Promise<void>): void;
+}
+
 /**
- * A write that has timed out cannot be canceled, so it may still overwrite a newer one. When such a
- * write of the returned storage settles, `onLateWrite` receives a function that writes the newer
- * values again.
+ * Returns `storage` with its writes observed. A write that has timed out cannot be canceled, so it
+ * may still take effect and overwrite a newer one.
  */
 export function watchLateWrites(
   storage: KeyValueStorage,
-  onLateWrite: (reapplyNewerChanges: () => Promise<void>) => void,
+  { onTimeout, onSettle }: LateWriteHandlers,
 ): KeyValueStorage {
-  /** For each write that has timed out, the changes that have succeeded since. */
-  const newerChangeSets = new Set<Changes>();
+  const lateWrites = new Set<LateWrite>();
 
-  async function reapplyChanges(newerChanges: Changes, lateChanges: Changes): Promise<void> {
-    newerChangeSets.delete(newerChanges);
-    for (const [key, value] of Object.entries(newerChanges)) {
-      if (key in lateChanges && lateChanges[key] !== value) {
+  async function reapplyNewerChanges(lateWrite: LateWrite): Promise<void> {
+    lateWrites.delete(lateWrite);
+    for (const [key, value] of Object.entries(lateWrite.newerChanges)) {
+      if (key in lateWrite.changes && lateWrite.changes[key] !== value) {
         const write = value === null ? storage.removeItem(key) : storage.setItem(key, value);
         await withTimeout(watchWrite({ [key]: value }, write), STORAGE_TIMEOUT_MS);
       }
@@ -32,21 +43,28 @@ export function watchLateWrites(
       () => ({}),
     );
     void withTimeout(appliedChanges, STORAGE_TIMEOUT_MS).then(
-      applied => newerChangeSets.forEach(newerChanges => Object.assign(newerChanges, applied)),
+      applied => lateWrites.forEach(({ newerChanges }) => Object.assign(newerChanges, applied)),
       async () => {
-        const newerChanges: Changes = {};
-        newerChangeSets.add(newerChanges);
+        const lateWrite = { changes, newerChanges: {} };
+        lateWrites.add(lateWrite);
+        onTimeout();
         await appliedChanges;
-        onLateWrite(() => reapplyChanges(newerChanges, changes));
+        onSettle(() => reapplyNewerChanges(lateWrite));
       },
     );
     return write;
   }
 
+  /** Includes the keys that a late write may still create, so that "Delete all" covers them. */
+  async function getAllKeys(): Promise<string[]> {
+    const pendingKeys = [...lateWrites].flatMap(({ changes }) => Object.keys(changes));
+    return [...new Set([...(await storage.getAllKeys()), ...pendingKeys])];
+  }
+
   return {
+    getAllKeys,
     getItem: key => storage.getItem(key),
     getMany: keys => storage.getMany(keys),
-    getAllKeys: () => storage.getAllKeys(),
     setItem: (key, value) => watchWrite({ [key]: value }, storage.setItem(key, value)),
     setMany: values => watchWrite(values, storage.setMany(values)),
     removeItem: key => watchWrite({ [key]: null }, storage.removeItem(key)),

@@ -21,10 +21,11 @@ const accessByStore = new WeakMap<AppDispatch, JournalAccess>();
 
 function getAccess(): AppThunk<JournalAccess> {
   return (dispatch, _getState, { storage }) => {
+    function syncStore(repairStorage = async () => {}): void {
+      void ignoreFailure(() => dispatch(runBulkWrite(repairStorage)));
+    }
     const access = accessByStore.get(dispatch) ?? {
-      storage: watchLateWrites(storage, reapplyNewerChanges => {
-        void ignoreFailure(() => dispatch(runBulkWrite(reapplyNewerChanges)));
-      }),
+      storage: watchLateWrites(storage, { onTimeout: syncStore, onSettle: syncStore }),
       enqueueRead: createTaskQueue(),
       enqueueWrite: createTaskQueue(),
     };

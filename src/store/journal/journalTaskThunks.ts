@@ -75,8 +75,9 @@ export function backUpJournal(): AppThunk<Promise<void>> {
 function mergeIntoJournal(incomingEntries: BrewEntry[]): AppThunk<Promise<MergeCounts>> {
   return runBulkWrite(async storage => {
     const journal = await readJournal(storage);
-    const { changedEntries, counts } = mergeEntries(journal.entries, incomingEntries);
-    await writeEntries(storage, changedEntries);
+    const { mergedEntries, counts } = mergeEntries(journal.entries, incomingEntries);
+    // Skipped entries are written too, so that a removal that has timed out cannot delete them.
+    await writeEntries(storage, mergedEntries);
     return counts;
   });
 }
