@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { RecipeId } from '../content/recipes';
 import type { BrewParameters } from '../domain/scaling';
@@ -25,8 +25,6 @@ export function useStartBrew() {
   const navigation = useNavigation();
   const currentBrew = useAppSelector(selectCurrentBrew);
   const [pendingRequest, setPendingRequest] = useState<BrewRequest | null>(null);
-
-  useEffect(() => navigation.addListener('blur', () => setPendingRequest(null)), [navigation]);
 
   function startBrew({ recipeId, parameters }: BrewRequest): void {
     void dispatch(startNewBrew(recipeId, parameters));

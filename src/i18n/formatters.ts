@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { NumberRange } from '../domain/limits';
 import type { TempUnit, WeightUnit } from '../domain/settings';
 import {
+  roundToTenth,
   toDisplayTemp,
   toDisplayTempDifference,
   toDisplayWeight,
@@ -50,7 +51,8 @@ export function createFormatters({
   const weightSymbol = t(`common.units.${weightUnit}`);
   const tempSymbol = t(`common.units.${tempUnit}`);
 
-  const formatNumber = (value: number) => numberFormat.format(value);
+  // Rounded first, because Intl rounds a half to even on iOS and up elsewhere.
+  const formatNumber = (value: number) => numberFormat.format(roundToTenth(value));
   const formatWeightValue = (weightG: number) =>
     weightFormat.format(toDisplayWeight(weightG, weightUnit));
   const formatTempValue = (tempC: number) => formatNumber(toDisplayTemp(tempC, tempUnit));

@@ -30,6 +30,13 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 const TIMER_STATE = { routes: [{ name: 'Tabs' }, { name: 'BrewTimer' }] };
 
+/** The iOS back swipe covers the whole screen, so a stray touch would close a brew or its form. */
+const TASK_SCREEN_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 300,
+  gestureEnabled: false,
+} as const;
+
 function buildNavigationTheme({ isDark, colors }: AppTheme): Theme {
   return {
     ...DefaultTheme,
@@ -71,7 +78,7 @@ export function AppNavigator() {
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="Glossary" component={GlossaryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 300 }}>
+        <Stack.Group screenOptions={TASK_SCREEN_OPTIONS}>
           <Stack.Screen name="BrewTimer" component={BrewTimerScreen} />
           <Stack.Screen name="LogBrew" component={LogBrewScreen} />
         </Stack.Group>

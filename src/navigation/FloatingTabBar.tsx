@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
@@ -12,6 +12,12 @@ import { useBottomInset } from '../components/ui/useContentInsets';
 import { type AppTheme, RADII, SPACING, TAB_BAR_HEIGHT, useThemedStyles } from '../theme';
 
 const MAX_LABEL_FONT_SCALE = 1.15;
+
+/** VoiceOver announces tabs only inside a view with the iOS-only `tabbar` role. */
+const BAR_ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 const TABS = [
   { routeName: 'Home', labelKey: 'common.tabs.brew', icon: Coffee },
@@ -24,7 +30,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useThemedStyles(buildStyles);
   const bottomInset = useBottomInset();
   return (
-    <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
+    <View {...BAR_ROLE_PROPS} style={[styles.bar, { bottom: bottomInset }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routeNames[state.index] === routeName;
         const color = isSelected ? 'onPrimary' : 'onSurfaceVariant';

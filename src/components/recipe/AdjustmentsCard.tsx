@@ -21,10 +21,14 @@ import { Stepper, type StepperProps } from './Stepper';
 
 const RATIO_INCREMENT = 0.5;
 
-function StepperRow({ valueText, ...stepperProps }: StepperProps & { valueText: string }) {
+function StepperRow({
+  label,
+  valueText,
+  ...stepperProps
+}: StepperProps & { label: string; valueText: string }) {
   return (
     <View style={styles.stepperRow}>
-      <AppText>{stepperProps.field}</AppText>
+      <AppText>{label}</AppText>
       <Stepper {...stepperProps}>
         <AppText variant="stat" align="center" aria-live="polite" style={styles.stepperValue}>
           {valueText}
@@ -79,6 +83,7 @@ export function AdjustmentsCard({
       {isExpanded && (
         <View style={styles.controls}>
           <StepperRow
+            label={t('common.fields.ratio')}
             field={t('common.fields.ratio')}
             valueText={formatRatio(ratio)}
             value={ratio}
@@ -87,6 +92,7 @@ export function AdjustmentsCard({
             onChange={newRatio => onChange({ ratio: newRatio === recipeRatio ? null : newRatio })}
           />
           <StepperRow
+            label={t('common.fields.tempShort')}
             field={t('common.fields.temp')}
             valueText={formatTemp(parameters.tempC)}
             value={toDisplayTemp(parameters.tempC, tempUnit)}

@@ -30,6 +30,7 @@ export function FormBody({ footer, scrollRef, children }: FormBodyProps) {
         ref={scrollRef}
         bottomOffset={footerHeight - insetBehindKeyboard + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       >
         {children}

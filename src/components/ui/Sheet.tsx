@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps {
   title: string;
-  /** Called for a tap outside the sheet and for Android's back button. */
+  /** Called for a tap outside the sheet, for Android's back button and when the screen is left. */
   onClose(): void;
 }
 
@@ -28,6 +29,7 @@ export interface SheetProps {
  */
 export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useThemedStyles(buildStyles);
   const bottomInset = useBottomInset();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
@@ -36,6 +38,9 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   useEffect(() => {
     offsetY.set(withTiming(0, SLIDE_TIMING));
   }, [offsetY]);
+
+  // A modal would otherwise stay above the screen that covers its own.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Modal

@@ -5,8 +5,8 @@ import { settleActiveBrew } from './brewThunks';
 import { setTimerRequested } from './timerSlice';
 
 /**
- * Returns the user to the brew in progress at launch, on a tap on an alert, and on a return to
- * the foreground, which is all that the app observes of a tap on the Live Activity.
+ * Returns the user to the brew in progress at launch, on a return to the foreground, and on a tap
+ * on an alert or on the Live Activity.
  */
 export function startBrewRecovery(context: EffectContext): StopEffect {
   const { dispatch, getState, services } = context;
