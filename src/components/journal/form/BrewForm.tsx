@@ -34,7 +34,7 @@ export function BrewForm({ mode, initialDraft, timedBrew }: BrewFormProps) {
   const form = useBrewForm(initialDraft, mode);
   const { isDirty } = form.formState;
   const customTags = useCustomTags(form);
-  const { scrollRef, contentRef, anchors, revealFirstError } = useErrorScroll();
+  const { scrollRef, contentRef, anchors } = useErrorScroll(form.formState);
   const leaveGuard = useLeaveGuard(mode === 'timer' || isDirty);
   const { saveStatus, saveDraft } = useSaveDraft(({ date }) =>
     leaveGuard.leaveToTab({ screen: 'Journal', params: { date } }),
@@ -44,7 +44,7 @@ export function BrewForm({ mode, initialDraft, timedBrew }: BrewFormProps) {
   function submitForm(): void {
     customTags.addTypedTag();
     const draft = form.getValues();
-    void form.handleSubmit(validDraft => saveDraft(draft, validDraft), revealFirstError)();
+    void form.handleSubmit(validDraft => saveDraft(draft, validDraft))();
   }
 
   const footer = (

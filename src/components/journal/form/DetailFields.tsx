@@ -65,7 +65,9 @@ export function DetailFields() {
         <FreeTextField
           name="grindSetting"
           label={t('common.fields.grindSetting')}
-          placeholder={lastGrindSetting}
+          placeholder={
+            lastGrindSetting && t('logBrew.details.lastGrindSetting', { setting: lastGrindSetting })
+          }
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
 import { useDrainingSec } from '../../../hooks/useDrainingSec';
-import { formatDuration, joinDetails } from '../../../i18n/formatters';
+import { formatDuration } from '../../../i18n/formatters';
 import type { CurrentBrew } from '../../../store/timer/timerSelectors';
 import { type ColorRole, ICON_SIZES, SPACING, TOUCH_TARGET } from '../../../theme';
 import { AppText } from '../../ui/AppText';
@@ -21,13 +21,17 @@ const BANNERS = {
   result: { icon: Check, container: 'tertiaryContainer', content: 'onTertiaryContainer' },
 } satisfies Record<string, { icon: LucideIcon; container: ColorRole; content: ColorRole }>;
 
-function Banner({ variant, text }: { variant: keyof typeof BANNERS; text: string }) {
+function Banner({ variant, totalSec }: { variant: keyof typeof BANNERS; totalSec: number }) {
+  const { t } = useTranslation();
   const { icon, container, content } = BANNERS[variant];
   return (
     <Card shape="tile" color={container} style={styles.banner}>
       <Icon icon={icon} size={ICON_SIZES.small} color={content} />
       <AppText variant="secondaryStrong" color={content} style={styles.text}>
-        {text}
+        {t(`logBrew.draining.${variant}`)}
+      </AppText>
+      <AppText variant="secondaryStrong" color={content} style={styles.time}>
+        {formatDuration(totalSec)}
       </AppText>
     </Card>
   );
@@ -48,20 +52,18 @@ export function DrainingPrompt({ timedBrew }: { timedBrew: CurrentBrew }) {
   }
 
   if (markedSec !== null && markedSec === timeInput) {
-    const text = t('logBrew.draining.result', { time: formatDuration(markedSec) });
     return (
       <View accessible role="status" aria-live="polite">
-        <Banner variant="result" text={text} />
+        <Banner variant="result" totalSec={markedSec} />
       </View>
     );
   }
   if (drainingSec === null || markedSec !== null) {
     return null;
   }
-  const prompt = t('logBrew.draining.prompt');
   return (
-    <Touchable label={prompt} onPress={() => markEnd(drainingSec)}>
-      <Banner variant="prompt" text={joinDetails([prompt, formatDuration(drainingSec)])} />
+    <Touchable label={t('logBrew.draining.prompt')} onPress={() => markEnd(drainingSec)}>
+      <Banner variant="prompt" totalSec={drainingSec} />
     </Touchable>
   );
 }
@@ -71,9 +73,10 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flex: 1 },
+  time: { fontVariant: ['tabular-nums'] },
 });

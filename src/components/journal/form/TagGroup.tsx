@@ -6,10 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
 import { getTagLabel } from '../../../i18n/entryText';
-import { SPACING } from '../../../theme';
+import { type AppTheme, RADII, SPACING, useThemedStyles } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Chip } from '../../ui/Chip';
+import { Icon } from '../../ui/Icon';
 import { ChipButton } from './ChipButton';
+
+const BADGE_ICON_SIZE = 12;
 
 interface TagGroupProps {
   title: string;
@@ -19,6 +22,7 @@ interface TagGroupProps {
 /** A titled row of tags to toggle. `children` follow the last tag. */
 export function TagGroup({ title, tags, children }: PropsWithChildren<TagGroupProps>) {
   const { t } = useTranslation();
+  const styles = useThemedStyles(buildStyles);
   const { control, setValue } = useBrewFormContext();
   const selectedTags = useWatch({ control, name: 'tags' });
 
@@ -44,7 +48,12 @@ export function TagGroup({ title, tags, children }: PropsWithChildren<TagGroupPr
               aria-checked={isSelected}
               onPress={() => toggleTag(tag)}
             >
-              <Chip label={label} isFilled={isSelected} icon={isSelected ? Check : undefined} />
+              <Chip label={label} isFilled={isSelected} />
+              {isSelected && (
+                <View style={styles.badge}>
+                  <Icon icon={Check} size={BADGE_ICON_SIZE} color="onPrimary" />
+                </View>
+              )}
             </ChipButton>
           );
         })}
@@ -54,7 +63,17 @@ export function TagGroup({ title, tags, children }: PropsWithChildren<TagGroupPr
   );
 }
 
-const styles = StyleSheet.create({
-  group: { gap: SPACING.xxs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});
+const buildStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    group: { gap: SPACING.xxs },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    // Outside the layout, so that selecting a tag does not move the other tags.
+    badge: {
+      position: 'absolute',
+      top: 0,
+      right: -SPACING.xs,
+      padding: SPACING.xxs,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.primary,
+    },
+  });

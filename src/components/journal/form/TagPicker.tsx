@@ -36,7 +36,7 @@ export function TagPicker({ journalTags, addTypedTag }: CustomTags) {
   const listedTags = [...new Set([...offeredTags, ...initialTags, ...field.value])];
 
   return (
-    <FieldAnchor name="tags" style={styles.picker}>
+    <View style={styles.picker}>
       <TagGroup title={t('logBrew.tags.flavors')} tags={listedTags.filter(tag => !isFaultTag(tag))}>
         {!isExpanded && (
           <ChipButton label={t('logBrew.tags.moreLabel')} onPress={() => setIsExpanded(true)}>
@@ -65,11 +65,13 @@ export function TagPicker({ journalTags, addTypedTag }: CustomTags) {
           </View>
         </View>
       )}
-      <TagGroup title={t('logBrew.tags.faults')} tags={FAULT_TAGS} />
-      {fieldState.error?.message !== undefined && (
-        <InlineMessage>{fieldState.error.message}</InlineMessage>
-      )}
-    </FieldAnchor>
+      <FieldAnchor name="tags">
+        <TagGroup title={t('logBrew.tags.faults')} tags={FAULT_TAGS} />
+        {fieldState.error?.message !== undefined && (
+          <InlineMessage>{fieldState.error.message}</InlineMessage>
+        )}
+      </FieldAnchor>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
-import { createContext, useRef, useState } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FormState } from 'react-hook-form';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -27,14 +27,14 @@ export type AnchorName = (typeof FIELD_ORDER)[number];
 /** The view of each mounted `FieldAnchor`. */
 export const AnchorsContext = createContext(new Map<AnchorName, View | null>());
 
-export function useErrorScroll() {
+/** After each submit, scrolls to the topmost invalid field and announces its message. */
+export function useErrorScroll({ errors, submitCount }: FormState<BrewDraft>) {
   const { stepFeedback } = useServices();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [anchors] = useState(() => new Map<AnchorName, View | null>());
 
-  /** Scrolls to the topmost invalid field and passes its message to the screen reader. */
-  function revealFirstError(errors: FieldErrors<BrewDraft>): void {
+  const revealFirstError = useEffectEvent(() => {
     const name = FIELD_ORDER.find(fieldName => errors[fieldName] !== undefined);
     if (name === undefined || contentRef.current === null) {
       return;
@@ -43,7 +43,10 @@ export function useErrorScroll() {
       .get(name)
       ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
     void ignoreFailure(() => stepFeedback.announceText(errors[name]?.message ?? ''));
-  }
+  });
 
-  return { scrollRef, contentRef, anchors, revealFirstError };
+  // An effect, so that the measured layout includes the messages.
+  useEffect(() => revealFirstError(), [submitCount]);
+
+  return { scrollRef, contentRef, anchors };
 }
