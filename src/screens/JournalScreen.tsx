@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { BrewList } from '../components/journal/BrewList';
 import { BrewStats } from '../components/journal/BrewStats';
 import { CalendarCard } from '../components/journal/calendar/CalendarCard';
 import { DayTitle } from '../components/journal/DayTitle';
 import { EmptyDayCard } from '../components/journal/EmptyDayCard';
-import { JournalEmptyState } from '../components/journal/JournalEmptyState';
+import { EmptyMonth } from '../components/journal/EmptyMonth';
 import { JournalHeader } from '../components/journal/JournalHeader';
 import { JournalLoadState } from '../components/journal/JournalLoadState';
 import { Screen } from '../components/ui/Screen';
@@ -16,7 +14,6 @@ import { useToday } from '../hooks/useToday';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function JournalScreen({ navigation, route }: TabScreenProps<'Journal'>) {
-  const { t } = useTranslation();
   const today = useToday();
   const status = useAppSelector(state => state.journal.status);
   const { month, monthEntries, selectedDate, selectDate, selectMonth } = useJournalSelection(
@@ -36,13 +33,7 @@ export function JournalScreen({ navigation, route }: TabScreenProps<'Journal'>) 
     if (hasMonthEntries) {
       return <EmptyDayCard isToday={selectedDate === today} onPress={openLogBrew} />;
     }
-    return (
-      <JournalEmptyState
-        title={t('journal.emptyMonth.title')}
-        body={t('journal.emptyMonth.body')}
-        action={{ label: t('journal.emptyMonth.action'), onPress: openLogBrew }}
-      />
-    );
+    return <EmptyMonth onLogBrew={openLogBrew} />;
   }
 
   if (status === 'failed') {

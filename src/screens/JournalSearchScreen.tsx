@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,13 +8,15 @@ import { Screen } from '../components/ui/Screen';
 import { ScreenBody } from '../components/ui/ScreenBody';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SearchField } from '../components/ui/SearchField';
-import { useJournalSearch } from '../hooks/useJournalSearch';
+import { useAppSelector } from '../hooks/storeHooks';
 import { SCREEN_MARGIN, SPACING } from '../theme';
 
 export function JournalSearchScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const result = useJournalSearch(query);
+  // The results render in the background, so that they delay neither opening nor typing.
+  const deferredQuery = useDeferredValue<string | null>(query, null);
+  const isLoaded = useAppSelector(state => state.journal.status === 'loaded');
   return (
     <Screen>
       <ScreenHeader title={t('journal.search.title')} />
@@ -26,12 +28,13 @@ export function JournalSearchScreen() {
           onChangeQuery={setQuery}
         />
       </View>
-      {result === null ? (
+      {!isLoaded && (
         <ScreenBody>
           <JournalLoadState />
         </ScreenBody>
-      ) : (
-        <SearchResults {...result} onClearQuery={() => setQuery('')} />
+      )}
+      {isLoaded && deferredQuery !== null && (
+        <SearchResults query={deferredQuery} onChangeQuery={setQuery} />
       )}
     </Screen>
   );

@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { BrewEntry } from '../../domain/brewEntry';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getEntryTitle } from '../../i18n/entryText';
 import { formatDuration, joinDetails } from '../../i18n/formatters';
 import { SPACING } from '../../theme';
@@ -32,7 +31,6 @@ export const BrewRow = memo(function BrewRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatTimeOfDay, formatWeight } = useFormatters();
-  const hasLargeText = useHasLargeText();
   const { rating, totalSec } = entry;
 
   const title = getEntryTitle(entry, t);
@@ -63,7 +61,7 @@ export const BrewRow = memo(function BrewRow({
       <View style={styles.summary}>
         <BrewerArtwork brewerId={entry.brewerId} size={ROW_ARTWORK_SIZE} />
         <View style={styles.text}>
-          <View style={!hasLargeText && styles.titleRow}>
+          <View style={styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.title}>
               {title}
             </AppText>
@@ -92,7 +90,12 @@ const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, paddingLeft: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1, gap: SPACING.xxs },
-  titleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   title: { flexShrink: 1 },
   rating: { paddingVertical: SPACING.xs },
 });

@@ -1,13 +1,20 @@
 import { BrewerArtwork } from '../artwork/BrewerArtwork';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 
-const ARTWORK_SIZE = 112;
+const DEFAULT_ARTWORK_SIZE = 120;
 
-export function JournalEmptyState(props: Omit<EmptyStateProps, 'artwork'>) {
+interface JournalEmptyStateProps extends Omit<EmptyStateProps, 'artwork'> {
+  artworkSize?: number;
+}
+
+export function JournalEmptyState({
+  artworkSize = DEFAULT_ARTWORK_SIZE,
+  ...emptyStateProps
+}: JournalEmptyStateProps) {
   return (
     <EmptyState
-      artwork={<BrewerArtwork brewerId="wave" size={ARTWORK_SIZE} fillLevel={0} isDripping />}
-      {...props}
+      artwork={<BrewerArtwork brewerId="wave" size={artworkSize} fillLevel={0} isDripping />}
+      {...emptyStateProps}
     />
   );
 }

@@ -1,44 +1,64 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BrewEntry } from '../../domain/brewEntry';
+import { useJournalSearch } from '../../hooks/useJournalSearch';
 import { AppText } from '../ui/AppText';
 import { BrewList } from './BrewList';
 import { JournalEmptyState } from './JournalEmptyState';
+import { JournalLoadState } from './JournalLoadState';
 
 interface SearchResultsProps {
-  terms: string[];
-  matches: BrewEntry[];
-  onClearQuery(): void;
+  query: string;
+  onChangeQuery(query: string): void;
 }
 
-export function SearchResults({ terms, matches, onClearQuery }: SearchResultsProps) {
+export const SearchResults = memo(function SearchResults({
+  query,
+  onChangeQuery,
+}: SearchResultsProps) {
   const { t } = useTranslation();
-  const matchCount = (
-    <AppText aria-live="polite" variant="overline" color="onSurfaceVariant">
-      {t('journal.brewCount', { count: matches.length })}
-    </AppText>
-  );
-  const emptyState =
-    terms.length === 0 ? (
-      <JournalEmptyState
-        title={t('journal.search.emptyTitle')}
-        body={t('journal.search.emptyBody')}
-      />
-    ) : (
+  const { terms, matches } = useJournalSearch(query);
+  const entries = matches ?? [];
+
+  function renderEmptyState() {
+    if (matches === null) {
+      return <JournalLoadState />;
+    }
+    if (terms.length === 0) {
+      return (
+        <JournalEmptyState
+          title={t('journal.search.emptyTitle')}
+          body={t('journal.search.emptyBody')}
+        />
+      );
+    }
+    return (
       <JournalEmptyState
         title={t('journal.search.noMatchTitle')}
         body={t('journal.search.noMatchBody')}
-        action={{ label: t('journal.search.showAll'), variant: 'secondary', onPress: onClearQuery }}
+        action={{
+          label: t('journal.search.showAll'),
+          variant: 'secondary',
+          onPress: () => onChangeQuery(''),
+        }}
       />
     );
+  }
+
+  const countLabel = (
+    <AppText aria-live="polite" variant="overline" color="onSurfaceVariant">
+      {t('journal.brewCount', { count: entries.length })}
+    </AppText>
+  );
+
   return (
     <BrewList
-      entries={matches}
+      entries={entries}
       isDateShown
       searchTerms={terms}
-      scrollResetKey={terms.join(' ')}
-      header={matches.length > 0 ? matchCount : null}
-      emptyState={emptyState}
+      scrollResetKey={query}
+      header={entries.length > 0 ? countLabel : null}
+      emptyState={renderEmptyState()}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -14,12 +14,14 @@ interface PageProps {
 }
 
 function Page({ monthIndex, position, width, isCurrent, children }: PropsWithChildren<PageProps>) {
+  // A new adjacent page renders in the background, so that it does not delay the slide.
+  const isContentRendered = useDeferredValue(true, isCurrent);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (monthIndex - position.get()) * width }],
   }));
   return (
     <Animated.View aria-hidden={!isCurrent} style={[!isCurrent && styles.adjacentPage, slideStyle]}>
-      {children}
+      {(isCurrent || isContentRendered) && children}
     </Animated.View>
   );
 }
