@@ -15,7 +15,7 @@ import { NotesExcerpt } from './NotesExcerpt';
 import { RatingStars } from './RatingStars';
 
 export const ROW_ARTWORK_SIZE = 56;
-const STAR_SIZE = 13;
+const STAR_SIZE = 14;
 
 export interface BrewRowProps {
   entry: BrewEntry;
