@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { toLocalDate } from '../domain/localDate';
 import type { DeviceLocale } from '../services/types';
-import { changeSettings } from './settingsSlice';
 
 /** What the app last observed about the phone. `startApp` fills it before the first render. */
 interface DeviceState {
@@ -35,16 +34,11 @@ export const deviceSlice = createSlice({
       state.today = toLocalDate(nowMs);
       state.hour = new Date(nowMs).getHours();
     },
-    reportSettingsWriteFailure(state) {
-      state.hasSettingsWriteFailed = true;
+    setSettingsWriteFailed(state, action: PayloadAction<boolean>) {
+      state.hasSettingsWriteFailed = action.payload;
     },
-  },
-  extraReducers: builder => {
-    builder.addCase(changeSettings, state => {
-      state.hasSettingsWriteFailed = false;
-    });
   },
 });
 
-export const { setDeviceLocale, setForeground, setClock, reportSettingsWriteFailure } =
+export const { setDeviceLocale, setForeground, setClock, setSettingsWriteFailed } =
   deviceSlice.actions;

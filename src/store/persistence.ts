@@ -5,6 +5,7 @@ import { findRecipe } from '../content/recipes';
 import { activeBrewSchema } from '../domain/activeBrew';
 import { parseJson } from '../domain/schemas';
 import { settingsSchema } from '../domain/settings';
+import { STORAGE_TIMEOUT_MS, withTimeout } from '../services/asyncCalls';
 import { FORMAT_VERSION, STORAGE_KEY_PREFIX } from '../services/storageFormat';
 import type { KeyValueStorage } from '../services/types';
 
@@ -71,6 +72,7 @@ export async function readStoredSlices(storage: KeyValueStorage): Promise<Stored
 export function createPersistConfig<State>(
   storage: KeyValueStorage,
   slice: StoredSlice,
+  onWrite?: (hasFailed: boolean) => void,
 ): PersistConfig<State> {
   return {
     key: slice.key,
@@ -82,7 +84,11 @@ export function createPersistConfig<State>(
     serialize: false,
     storage: {
       getItem: key => storage.getItem(key),
-      setItem: (key, state) => storage.setItem(key, JSON.stringify(state)),
+      setItem: (key, state) =>
+        withTimeout(storage.setItem(key, JSON.stringify(state)), STORAGE_TIMEOUT_MS).then(
+          () => onWrite?.(false),
+          () => onWrite?.(true),
+        ),
       removeItem: key => storage.removeItem(key),
     },
   };

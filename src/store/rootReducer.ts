@@ -12,15 +12,16 @@ import { timerSlice, type TimerState } from './timer/timerSlice';
 export function createRootReducer(
   storage: KeyValueStorage,
   storedSlices: StoredSlices,
-  onSettingsWriteFailure: () => void,
+  onSettingsWrite: (hasFailed: boolean) => void,
 ) {
-  const settingsConfig = createPersistConfig<Settings>(storage, storedSlices.settings);
+  const settingsConfig = createPersistConfig<Settings>(
+    storage,
+    storedSlices.settings,
+    onSettingsWrite,
+  );
   const timerConfig = createPersistConfig<TimerState>(storage, storedSlices.activeBrew);
   return combineReducers({
-    settings: persistReducer(
-      { ...settingsConfig, writeFailHandler: onSettingsWriteFailure },
-      settingsSlice.reducer,
-    ),
+    settings: persistReducer(settingsConfig, settingsSlice.reducer),
     timer: persistReducer({ ...timerConfig, whitelist: ['brew'] }, timerSlice.reducer),
     journal: journalSlice.reducer,
     device: deviceSlice.reducer,

@@ -6,7 +6,7 @@ import { resolveLanguage } from '../i18n/language';
 import { STORAGE_TIMEOUT_MS, withTimeout } from '../services/asyncCalls';
 import type { AppServices } from '../services/types';
 import { startAnalyticsTracking } from './analyticsTracking';
-import { reportSettingsWriteFailure } from './deviceSlice';
+import { setSettingsWriteFailed } from './deviceSlice';
 import { startDeviceTracking } from './deviceTracking';
 import { loadJournal } from './journal/journalThunks';
 import { readStoredSlices } from './persistence';
@@ -40,8 +40,8 @@ export async function startApp(services: AppServices): Promise<RunningApp> {
   const storedSlices = await withTimeout(readStoredSlices(services.storage), STORAGE_TIMEOUT_MS);
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
   const store: RunningApp['store'] = configureStore({
-    reducer: createRootReducer(services.storage, storedSlices, () =>
-      store.dispatch(reportSettingsWriteFailure()),
+    reducer: createRootReducer(services.storage, storedSlices, hasFailed =>
+      store.dispatch(setSettingsWriteFailed(hasFailed)),
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
