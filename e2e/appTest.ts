@@ -1,6 +1,11 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-const LAUNCH_TIME = new Date(2027, 0, 23, 7, 42);
+import { LAUNCH_TIME_MS } from '../test/fixtures/clock';
+
+export async function pauseClockAtLaunchTime(page: Page) {
+  await page.clock.install({ time: LAUNCH_TIME_MS - 60_000 });
+  await page.clock.pauseAt(LAUNCH_TIME_MS);
+}
 
 export function getHeading(page: Page, name: string | RegExp) {
   return page.getByRole('heading', { name, exact: true });
@@ -24,8 +29,7 @@ export const test = baseTest.extend({
         problems.push(message.text());
       }
     });
-    await page.clock.install({ time: LAUNCH_TIME.getTime() - 60_000 });
-    await page.clock.pauseAt(LAUNCH_TIME);
+    await pauseClockAtLaunchTime(page);
     await page.goto('/');
     await getHeading(page, 'Good morning').waitFor();
 
