@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { isTagTooLong, listCustomTags, resolveTag } from '../domain/tagInput';
 import { PRESET_TAGS } from '../domain/tags';
 import { getTagLabel } from '../i18n/entryText';
-import { selectEntries } from '../store/journal/journalSelectors';
-import { useAppSelector } from './storeHooks';
 import { type BrewFormMethods, USER_EDIT } from './useBrewForm';
+import { useDeferredEntries } from './useDeferredEntries';
 
 export interface CustomTags {
   /** The journal's custom tags, most recently used first. */
@@ -17,7 +16,7 @@ export interface CustomTags {
 
 export function useCustomTags({ getValues, setValue }: BrewFormMethods): CustomTags {
   const { t } = useTranslation();
-  const entries = useAppSelector(selectEntries);
+  const entries = useDeferredEntries();
   const journalTags = useMemo(() => listCustomTags(entries), [entries]);
 
   function addTypedTag(): void {

@@ -9,7 +9,11 @@ import {
 } from '../domain/brewDraft';
 import { BREWER_IDS } from '../domain/recipe';
 import type { LogBrewParams } from '../navigation/routes';
-import { selectEntries, selectEntry, selectLastBeanName } from '../store/journal/journalSelectors';
+import {
+  selectEntry,
+  selectLastBeanName,
+  selectNewestEntry,
+} from '../store/journal/journalSelectors';
 import { type CurrentBrew, selectCurrentBrew } from '../store/timer/timerSelectors';
 import { useAppSelector } from './storeHooks';
 
@@ -26,7 +30,7 @@ export function useInitialDraft(params: LogBrewParams): DraftSource {
   const entryId = params.mode === 'edit' ? params.entryId : undefined;
   const entry = useAppSelector(state => selectEntry(state, entryId));
   const beanName = useAppSelector(selectLastBeanName);
-  const brewerId = useAppSelector(state => selectEntries(state)[0]?.brewerId ?? BREWER_IDS[0]);
+  const brewerId = useAppSelector(state => selectNewestEntry(state)?.brewerId ?? BREWER_IDS[0]);
 
   const [timedBrew] = useState(params.mode === 'timer' ? currentBrew : null);
   const [initialDraft] = useState(() => {

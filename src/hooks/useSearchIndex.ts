@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { BrewEntry } from '../domain/brewEntry';
 import type { SearchDocument } from '../domain/journalSearch';
@@ -28,7 +28,8 @@ export function useSearchIndex(entries: BrewEntry[]): SearchDocument[] | null {
           return;
         }
       }
-      setIndex(documents);
+      // A transition, so that React renders the results in slices too.
+      startTransition(() => setIndex(documents));
     }
 
     return () => clearTimeout(timeoutId);

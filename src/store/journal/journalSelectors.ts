@@ -13,7 +13,7 @@ export function selectEntry(state: RootState, entryId: string | undefined): Brew
 
 /** Unsorted, so that a save costs one pass over the journal. Readers sort the months they need. */
 const selectEntriesByMonth = createSelector(
-  [(state: RootState) => state.journal.entities],
+  [(state: Pick<RootState, 'journal'>) => state.journal.entities],
   entities => {
     const entriesByMonth: EntriesByMonth = new Map();
     for (const entry of Object.values(entities)) {
@@ -59,6 +59,10 @@ export const selectEntries = createSelector([selectEntriesByMonth], entriesByMon
 export const selectMonthEntries = createSelector(
   [selectEntriesByMonth, (_state: RootState, month: string) => month],
   listMonthEntries,
+);
+
+export const selectNewestEntry = createSelector([selectEntriesByMonth], entriesByMonth =>
+  findNewestEntry(entriesByMonth, () => true),
 );
 
 /** The newest entry that has a bundled recipe. */

@@ -3,6 +3,7 @@ import {
   selectLastBeanName,
   selectLastRecipeEntry,
   selectMonthEntries,
+  selectNewestEntry,
   selectRepeatableEntry,
 } from '../../../src/store/journal/journalSelectors';
 import { completeLoad, journalSlice } from '../../../src/store/journal/journalSlice';
@@ -29,6 +30,10 @@ it('orders every entry by date and then by time, newest first', () => {
 
 it('selects the entries of one month, newest first', () => {
   expect(selectMonthEntries(state, '2026-12')).toEqual([DECEMBER_LATE, DECEMBER_EARLY]);
+});
+
+it('selects the entry with the latest date as the newest', () => {
+  expect(selectNewestEntry(state)).toEqual(JANUARY);
 });
 
 it('repeats the newest entry that has a bundled recipe', () => {

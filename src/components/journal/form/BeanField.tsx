@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { indexBeanNames, suggestBeanNames } from '../../../domain/beanSuggestions';
-import { useAppSelector } from '../../../hooks/storeHooks';
 import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
-import { selectEntries } from '../../../store/journal/journalSelectors';
+import { useDeferredEntries } from '../../../hooks/useDeferredEntries';
 import { SCREEN_MARGIN, SPACING } from '../../../theme';
 import { Chip } from '../../ui/Chip';
 import { ChipButton } from './ChipButton';
@@ -18,7 +17,7 @@ export function BeanField() {
   const { t } = useTranslation();
   const { control, setValue } = useBrewFormContext();
   const beanName = useWatch({ control, name: 'beanName' });
-  const entries = useAppSelector(selectEntries);
+  const entries = useDeferredEntries();
   const namesByKey = useMemo(() => indexBeanNames(entries), [entries]);
   const [isEditing, setIsEditing] = useState(false);
   const suggestions = isEditing ? suggestBeanNames(namesByKey, beanName) : [];

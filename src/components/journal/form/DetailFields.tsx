@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { findRecipe } from '../../../content/recipes';
 import { parseDuration } from '../../../domain/durationInput';
-import { useAppSelector } from '../../../hooks/storeHooks';
 import { useBrewFormContext } from '../../../hooks/useBrewForm';
+import { useDeferredEntries } from '../../../hooks/useDeferredEntries';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { formatDuration } from '../../../i18n/formatters';
-import { selectEntries } from '../../../store/journal/journalSelectors';
 import { SPACING } from '../../../theme';
 import { FigureField } from './FigureField';
 import { FreeTextField } from './FreeTextField';
@@ -21,7 +20,7 @@ function normalizeDuration(text: string): string {
 }
 
 function useLastGrindSetting(recipeId: string | null): string | undefined {
-  const entries = useAppSelector(selectEntries);
+  const entries = useDeferredEntries();
   return recipeId === null
     ? undefined
     : entries.find(entry => entry.recipeId === recipeId && entry.grindSetting !== '')?.grindSetting;
