@@ -42,14 +42,18 @@ export class AppDriver {
     await press(this.page, label, role);
   }
 
-  /** Presses the last button whose label contains `text`. Home's hero precedes its other cards. */
+  /** Presses the last button whose label contains `text`. */
   async pressCard(text: string) {
     await this.page.getByRole('button', { name: text }).last().click();
   }
 
   async fillField(label: string, text: string) {
     const textFields = this.page.locator('input:visible, textarea:visible');
-    await textFields.and(this.page.getByLabel(label, { exact: true })).fill(text);
+    const field = textFields.and(this.page.getByLabel(label, { exact: true }));
+    await field.focus();
+    // A field that selects its text on focus does so in a timer.
+    await this.page.clock.runFor(1);
+    await field.fill(text);
   }
 
   async openRecipe(recipeId: RecipeId) {

@@ -33,6 +33,17 @@ test('backup', async ({ app, t }) => {
   await app.captureScreen('settings-backup');
 });
 
+test('empty journal', async ({ app, t }) => {
+  await app.launch();
+  await app.pressControl(t('settings.title'));
+  await app.pressControl(t('settings.backup'));
+  await app.waitForText(t('settings.results.backupEmpty.title'));
+  await app.captureScreen('settings-backup-empty');
+  await app.pressControl(t('settings.dismiss'));
+  await app.pressControl(t('settings.deleteAll.title'));
+  await app.captureScreen('settings-delete-empty');
+});
+
 test('incomplete backup', async ({ app, t }) => {
   await app.launch({ entries: SAMPLE_ENTRIES, hasUnreadableEntry: true });
   await app.pressControl(t('settings.title'));
@@ -52,6 +63,18 @@ for (const { name, result, text } of RESTORE_CASES) {
     await app.captureScreen(`settings-${name}`);
   });
 }
+
+test('share error', async ({ app, page, t }) => {
+  await app.launch();
+  // The preview shares through the clipboard.
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () =>
+      Promise.reject(new Error('Injected failure of writeText'));
+  });
+  await app.pressControl(t('settings.title'));
+  await app.pressControl(t('settings.share.title'));
+  await app.captureScreen('settings-share-error');
+});
 
 test('task in progress', async ({ app, page, t }) => {
   await injectStorageFault(page, 'getAllKeys', 'hang');

@@ -3,15 +3,17 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { useBottomInset } from '../components/ui/useContentInsets';
+import { useIsNarrowWindow } from '../components/ui/useIsNarrowWindow';
 import { type AppTheme, RADII, SPACING, TAB_BAR_HEIGHT, useThemedStyles } from '../theme';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
-const MAX_LABEL_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.4;
 
 /** VoiceOver announces tabs only inside a view with the iOS-only `tabbar` role. */
 const BAR_ROLE_PROPS = Platform.select<ViewProps>({
@@ -29,32 +31,40 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(buildStyles);
   const bottomInset = useBottomInset();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsNarrowWindow() || fontScale > 1;
   return (
-    <View {...BAR_ROLE_PROPS} style={[styles.bar, { bottom: bottomInset }]}>
-      {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routeNames[state.index] === routeName;
-        const color = isSelected ? 'onPrimary' : 'onSurfaceVariant';
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            label={t(labelKey)}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon icon={icon} color={color} />
-            <AppText
-              variant="secondaryStrong"
-              color={color}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+    <>
+      <TabBarBackdrop />
+      <View
+        {...BAR_ROLE_PROPS}
+        style={[styles.bar, isStacked && styles.stackedBar, { bottom: bottomInset }]}
+      >
+        {TABS.map(({ routeName, labelKey, icon }) => {
+          const isSelected = state.routeNames[state.index] === routeName;
+          const color = isSelected ? 'onPrimary' : 'onSurfaceVariant';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              label={t(labelKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={[styles.tab, isStacked && styles.stackedTab, isSelected && styles.selectedTab]}
             >
-              {t(labelKey)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon icon={icon} color={color} />
+              <AppText
+                variant={isStacked ? 'captionStrong' : 'secondaryStrong'}
+                color={color}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
+                {t(labelKey)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
@@ -71,13 +81,15 @@ const buildStyles = ({ colors }: AppTheme) =>
       backgroundColor: colors.surfaceContainerHigh,
       boxShadow: `0 6px 18px ${colors.shadow}`,
     },
+    stackedBar: { padding: SPACING.xs },
     tab: {
       flexGrow: 1,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
-      borderRadius: RADII.tile,
+      borderRadius: RADII.hero,
     },
+    stackedTab: { flexBasis: 0, flexDirection: 'column', gap: 0 },
     selectedTab: { backgroundColor: colors.primary },
   });

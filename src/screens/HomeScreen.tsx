@@ -1,5 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { BrewerGrid } from '../components/home/BrewerGrid';
 import { HomeHero } from '../components/home/HomeHero';
@@ -25,9 +27,18 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { formatDate } = useFormatters();
   const today = useToday();
   const dayPeriod = useAppSelector(state => getDayPeriod(state.device.hour));
+  const brewId = useAppSelector(state => state.timer.brew?.id);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The hero card is the way back to a hidden timer, so a new brew scrolls it into view.
+  useEffect(() => {
+    if (brewId !== undefined) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [brewId]);
   return (
     <Screen>
-      <ScreenBody>
+      <ScreenBody scrollRef={scrollRef}>
         <TabHeader
           title={t(`home.greeting.${dayPeriod}`)}
           subtitle={formatDate(today, 'weekdayMonthDay')}

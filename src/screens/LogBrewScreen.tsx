@@ -10,8 +10,6 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useInitialDraft } from '../hooks/useInitialDraft';
 import type { StackScreenProps } from '../navigation/routes';
 
-const ARTWORK_SIZE = 120;
-
 export function LogBrewScreen({ navigation, route: { params } }: StackScreenProps<'LogBrew'>) {
   const { t } = useTranslation();
   const { initialDraft, timedBrew } = useInitialDraft(params);
@@ -24,7 +22,7 @@ export function LogBrewScreen({ navigation, route: { params } }: StackScreenProp
       {initialDraft === null ? (
         <ScreenBody>
           <EmptyState
-            artwork={<BrewerArtwork brewerId="cone" size={ARTWORK_SIZE} fillLevel={0} />}
+            renderArtwork={size => <BrewerArtwork brewerId="cone" size={size} fillLevel={0} />}
             title={t('logBrew.missing.title')}
             body={t('logBrew.missing.body')}
             action={{ label: t('common.back'), onPress: navigation.goBack }}

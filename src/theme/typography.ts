@@ -48,3 +48,10 @@ export function getMaxFontScale(variant: TextVariant): number {
   const scaleToMaxSize = MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize;
   return Math.max(1, Math.min(MAX_FONT_SCALE, scaleToMaxSize));
 }
+
+/** The size of `variant` at `scale`, which is limited to the variant's maximum font scale. */
+export function scaleTypography(variant: TextVariant, scale: number) {
+  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+  const limitedScale = Math.min(scale, getMaxFontScale(variant));
+  return { fontSize: fontSize * limitedScale, lineHeight: lineHeight * limitedScale };
+}

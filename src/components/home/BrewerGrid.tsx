@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  fullWidthText: { flex: 1 },
+  fullWidthText: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -11,11 +11,13 @@ import { SPACING, STEP_COLORS } from '../../theme';
 import { ProgressBar } from '../timer/ProgressBar';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { HERO_MIN_HEIGHT } from './HeroCard';
 
 export function BrewingHero({ currentBrew }: { currentBrew: CurrentBrew }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { progress, tone, title, countdown, nextStepText } = useStepDisplay(currentBrew);
   const elapsedMs = useAnimatedElapsedMs(currentBrew, progress.step?.index);
   const { container, indicator } = STEP_COLORS[tone];
@@ -35,7 +37,7 @@ export function BrewingHero({ currentBrew }: { currentBrew: CurrentBrew }) {
         {overline}
       </AppText>
       <View style={styles.row}>
-        <AppText variant="title" style={styles.title}>
+        <AppText variant={isNarrowWindow ? 'section' : 'title'} style={styles.title}>
           {title}
         </AppText>
         <AppText variant="figure">{countdown}</AppText>

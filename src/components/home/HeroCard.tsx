@@ -10,6 +10,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Every state of the hero card is at least this high, so that Home does not jump between them. */
 export const HERO_MIN_HEIGHT = 128;
+export const HERO_ACTION_SIZE = 60;
 
 interface HeroCardProps {
   overline: string;
@@ -81,8 +82,8 @@ const buildStyles = ({ colors }: AppTheme) =>
       paddingVertical: SPACING.lg,
     },
     action: {
-      width: 60,
-      height: 60,
+      width: HERO_ACTION_SIZE,
+      height: HERO_ACTION_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADII.pill,

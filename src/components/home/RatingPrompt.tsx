@@ -46,5 +46,5 @@ const buildStyles = ({ colors }: AppTheme) =>
       borderTopWidth: 1,
       borderTopColor: colors.track,
     },
-    label: { flex: 1 },
+    label: { flex: 1, paddingVertical: SPACING.md },
   });

@@ -14,6 +14,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useStartBrew } from '../../hooks/useStartBrew';
 import { describeChange } from '../../i18n/entryText';
 import { type Formatters, joinDetails } from '../../i18n/formatters';
+import { formatGrindSetting } from '../journal/formatGrindSetting';
 import { HeroCard } from './HeroCard';
 import { RatingPrompt } from './RatingPrompt';
 
@@ -63,7 +64,7 @@ export function RecipeHero({ entry }: { entry: BrewEntry | null }) {
         formatters.formatWeight(scaledRecipe.doseG),
         formatters.formatWeight(scaledRecipe.waterG),
         formatters.formatTemp(scaledRecipe.tempC),
-        entry?.grindSetting,
+        entry && formatGrindSetting(entry.grindSetting),
       ])}
       notes={
         entry === null

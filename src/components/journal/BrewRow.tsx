@@ -5,12 +5,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { BrewEntry } from '../../domain/brewEntry';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getEntryTitle } from '../../i18n/entryText';
 import { formatDuration, joinDetails } from '../../i18n/formatters';
-import { SPACING } from '../../theme';
+import { ICON_SIZES, SPACING } from '../../theme';
 import { BrewerArtwork } from '../artwork/BrewerArtwork';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
+import { formatGrindSetting } from './formatGrindSetting';
 import { NotesExcerpt } from './NotesExcerpt';
 import { RatingStars } from './RatingStars';
 
@@ -31,6 +33,7 @@ export const BrewRow = memo(function BrewRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatTimeOfDay, formatWeight } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { rating, totalSec } = entry;
 
   const title = getEntryTitle(entry, t);
@@ -38,7 +41,7 @@ export const BrewRow = memo(function BrewRow({
     formatWeight(entry.doseG),
     formatWeight(entry.waterG),
     totalSec === null ? null : formatDuration(totalSec),
-    entry.grindSetting,
+    formatGrindSetting(entry.grindSetting),
   ]);
   const caption = joinDetails([
     isDateShown ? formatDate(entry.date, 'medium') : null,
@@ -59,15 +62,15 @@ export const BrewRow = memo(function BrewRow({
       style={styles.card}
     >
       <View style={styles.summary}>
-        <BrewerArtwork brewerId={entry.brewerId} size={ROW_ARTWORK_SIZE} />
+        {!hasLargeText && <BrewerArtwork brewerId={entry.brewerId} size={ROW_ARTWORK_SIZE} />}
         <View style={styles.text}>
-          <View style={styles.titleRow}>
+          <View style={!hasLargeText && styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.title}>
               {title}
             </AppText>
             {rating !== null && (
               <View style={styles.rating}>
-                <RatingStars rating={rating} size={STAR_SIZE} />
+                <RatingStars rating={rating} size={hasLargeText ? ICON_SIZES.large : STAR_SIZE} />
               </View>
             )}
           </View>
@@ -88,8 +91,8 @@ export const BrewRow = memo(function BrewRow({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, paddingLeft: SPACING.sm },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1, gap: SPACING.xxs },
+  summary: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, gap: SPACING.xxs, marginLeft: SPACING.sm },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

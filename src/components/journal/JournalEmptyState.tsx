@@ -1,20 +1,11 @@
 import { BrewerArtwork } from '../artwork/BrewerArtwork';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 
-const DEFAULT_ARTWORK_SIZE = 120;
-
-interface JournalEmptyStateProps extends Omit<EmptyStateProps, 'artwork'> {
-  artworkSize?: number;
-}
-
-export function JournalEmptyState({
-  artworkSize = DEFAULT_ARTWORK_SIZE,
-  ...emptyStateProps
-}: JournalEmptyStateProps) {
+export function JournalEmptyState(props: Omit<EmptyStateProps, 'renderArtwork'>) {
   return (
     <EmptyState
-      artwork={<BrewerArtwork brewerId="wave" size={artworkSize} fillLevel={0} isDripping />}
-      {...emptyStateProps}
+      renderArtwork={size => <BrewerArtwork brewerId="wave" size={size} fillLevel={0} isDripping />}
+      {...props}
     />
   );
 }

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { loadJournal } from '../../store/journal/journalThunks';
 import { SPACING, useAppTheme } from '../../theme';
+import { useAnnouncement } from '../ui/announcements';
 import { AppText } from '../ui/AppText';
 import { JournalEmptyState } from './JournalEmptyState';
 
@@ -13,8 +14,9 @@ export function JournalLoadState() {
   const { colors } = useAppTheme();
   const dispatch = useAppDispatch();
   const hasFailed = useAppSelector(state => state.journal.status === 'failed');
+  useAnnouncement(hasFailed ? t('journal.readError.title') : null);
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View style={styles.container}>
       {hasFailed ? (
         <JournalEmptyState
           title={t('journal.readError.title')}

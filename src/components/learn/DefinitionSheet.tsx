@@ -26,9 +26,7 @@ export function DefinitionSheet({ termId, onSelectTerm, onClose }: DefinitionShe
       <AppText variant="bodyStrong" color="accent" style={styles.summary}>
         {summary}
       </AppText>
-      <AppText variant="article" aria-live="polite">
-        {definition}
-      </AppText>
+      <AppText variant="article">{definition}</AppText>
       <View style={styles.relatedTerms}>
         <AppText role="heading" variant="overline" color="onSurfaceVariant">
           {t('learn.glossary.relatedTerms')}
@@ -58,5 +56,5 @@ const styles = StyleSheet.create({
   summary: { marginTop: -SPACING.sm },
   relatedTerms: { gap: SPACING.xs, marginTop: SPACING.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  chipTarget: { maxWidth: '100%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  chipTarget: { maxWidth: '100%', minHeight: TOUCH_TARGET, paddingVertical: SPACING.xs },
 });

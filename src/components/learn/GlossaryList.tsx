@@ -15,7 +15,6 @@ import { GlossaryRow } from './GlossaryRow';
 
 /** Fills a tall phone. Each section's header and footer count as items. */
 const INITIAL_ITEM_COUNT = 18;
-const EMPTY_ARTWORK_SIZE = 96;
 
 interface GlossarySection {
   key: string;
@@ -76,11 +75,11 @@ export function GlossaryList({ query, onSelectTerm, onClearQuery }: GlossaryList
       )}
       ListEmptyComponent={
         <EmptyState
-          artwork={
-            <View style={styles.emptyArtwork}>
+          renderArtwork={size => (
+            <View style={{ width: size }}>
               <SectionArtwork sectionId="origins" />
             </View>
-          }
+          )}
           title={t('learn.glossary.noResultTitle')}
           body={t('learn.glossary.noResultMessage')}
           action={{
@@ -96,5 +95,4 @@ export function GlossaryList({ query, onSelectTerm, onClearQuery }: GlossaryList
 
 const styles = StyleSheet.create({
   sectionTitle: { marginBottom: SPACING.xs },
-  emptyArtwork: { width: EMPTY_ARTWORK_SIZE },
 });

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { GlossaryEntry } from '../../i18n/learnText';
 import { type AppTheme, RADII, SPACING, useThemedStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -17,6 +18,7 @@ interface GlossaryRowProps {
 /** The rows of a group are virtualized separately, so the first and last draw the card's corners. */
 export function GlossaryRow({ entry, isFirst, isLast, onPress }: GlossaryRowProps) {
   const styles = useThemedStyles(buildStyles);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.background, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <Touchable
@@ -30,7 +32,7 @@ export function GlossaryRow({ entry, isFirst, isLast, onPress }: GlossaryRowProp
             {entry.summary}
           </AppText>
         </View>
-        <Icon icon={ChevronRight} color="onSurfaceVariant" />
+        {!hasLargeText && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
       </Touchable>
     </View>
   );

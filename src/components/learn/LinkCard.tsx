@@ -1,15 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { type ColorRole, RADII, SPACING, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-
-/** On a narrower window, the title needs the chevron's space. */
-const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 
 interface LinkCardProps {
   title: string;
@@ -22,7 +20,7 @@ interface LinkCardProps {
 export function LinkCard({ title, summary, badge, badgeColor, onPress }: LinkCardProps) {
   const { colors } = useAppTheme();
   const hasLargeText = useHasLargeText();
-  const hasChevron = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_CHEVRON;
+  const hasChevron = !useIsNarrowWindow() && !hasLargeText;
   return (
     <PressableCard label={`${title}. ${summary}`} onPress={onPress} style={styles.card}>
       {!hasLargeText && (

@@ -61,14 +61,14 @@ export function SectionCard({ sectionId, onPress }: SectionCardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 148,
+    minHeight: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
     paddingRight: SPACING.md,
   },
-  text: { flex: 1, gap: SPACING.xxs },
+  text: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.xs },
   articleCount: { marginTop: SPACING.xs },
   artwork: { width: '38%', maxWidth: 136 },
 });

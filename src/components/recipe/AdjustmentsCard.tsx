@@ -10,7 +10,9 @@ import type { Recipe } from '../../domain/recipe';
 import { type BrewParameters, getRatio } from '../../domain/scaling';
 import { toCelsius, toDisplayTemp } from '../../domain/units';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme';
+import { useChangeAnnouncement } from '../ui/announcements';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -26,11 +28,14 @@ function StepperRow({
   valueText,
   ...stepperProps
 }: StepperProps & { label: string; valueText: string }) {
+  const hasLargeText = useHasLargeText();
+  useChangeAnnouncement(valueText);
+
   return (
-    <View style={styles.stepperRow}>
+    <View style={!hasLargeText && styles.stepperRow}>
       <AppText>{label}</AppText>
       <Stepper {...stepperProps}>
-        <AppText variant="stat" align="center" aria-live="polite" style={styles.stepperValue}>
+        <AppText variant="stat" align="center" style={styles.stepperValue}>
           {valueText}
         </AppText>
       </Stepper>
@@ -147,5 +152,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  stepperValue: { minWidth: 68, paddingHorizontal: SPACING.xxs },
+  stepperValue: { minWidth: 76, paddingHorizontal: SPACING.xs },
 });

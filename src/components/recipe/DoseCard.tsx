@@ -60,7 +60,7 @@ export function DoseCard({ scaledRecipe, field }: { scaledRecipe: Recipe; field:
                 style={styles.input}
               />
             </View>
-            <AppText aria-hidden variant="lead" style={styles.unit}>
+            <AppText aria-hidden variant="lead" maxFontSizeMultiplier={1} style={styles.unit}>
               {weightSymbol}
             </AppText>
           </View>

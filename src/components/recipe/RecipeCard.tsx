@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BundledRecipe } from '../../content/recipes';
 import { getRatio } from '../../domain/scaling';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatDuration, joinDetails } from '../../i18n/formatters';
 import { ICON_SIZES, SPACING } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -20,6 +21,7 @@ const MIN_WINDOW_WIDTH_FOR_WIDE_CHART = 375;
 export function RecipeCard({ recipe, onPress }: { recipe: BundledRecipe; onPress(): void }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const hasLargeText = useHasLargeText();
   const chartWidth = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_WIDE_CHART ? 96 : 56;
   const name = t(`recipes.${recipe.id}.name`);
   const subtitle = joinDetails([recipe.creditedTo, t(`recipes.${recipe.id}.cup`)]);
@@ -41,7 +43,7 @@ export function RecipeCard({ recipe, onPress }: { recipe: BundledRecipe; onPress
 
   return (
     <PressableCard label={label} onPress={onPress}>
-      <View style={styles.row}>
+      <View style={[styles.header, hasLargeText && styles.stackedHeader]}>
         <AppText variant="cardTitle" style={styles.name}>
           {name}
         </AppText>
@@ -66,8 +68,15 @@ export function RecipeCard({ recipe, onPress }: { recipe: BundledRecipe; onPress
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  name: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    marginBottom: SPACING.xxs,
+  },
+  stackedHeader: { flexDirection: 'column-reverse' },
+  name: { flexShrink: 1 },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, marginTop: SPACING.xs },
   figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   figure: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

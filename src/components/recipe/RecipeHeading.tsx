@@ -26,6 +26,6 @@ export function RecipeHeading({ recipe }: { recipe: BundledRecipe }) {
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.sm },
-  creditRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  credit: { flex: 1 },
+  creditRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  credit: { flexShrink: 1 },
 });

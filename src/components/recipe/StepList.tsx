@@ -14,7 +14,8 @@ import { StyleSheet, View } from 'react-native';
 import { getStepTone, type Recipe, type RecipeStep } from '../../domain/recipe';
 import { listScheduledSteps, type ScheduledStep } from '../../domain/schedule';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatDuration } from '../../i18n/formatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { formatDuration, joinDetails } from '../../i18n/formatters';
 import { createStepDescriber, type StepText } from '../../i18n/stepText';
 import { RADII, SPACING, STEP_COLORS, useAppTheme } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -37,27 +38,35 @@ function getStepIcon(step: RecipeStep): LucideIcon {
   return step.technique === 'removeDripper' ? ArrowUpFromLine : STEP_ICONS[step.kind];
 }
 
+function StepTime({ children }: { children: string }) {
+  return (
+    <AppText variant="secondary" color="onSurfaceVariant" style={styles.time}>
+      {children}
+    </AppText>
+  );
+}
+
 function StepRow({ step, text }: { step: ScheduledStep; text: StepText }) {
   const { colors } = useAppTheme();
   const { formatSeconds } = useFormatters();
   const { container, indicator } = STEP_COLORS[getStepTone(step)];
+  const hasLargeText = useHasLargeText();
+  const startTime = formatDuration(step.startMs / 1000);
+  const duration = formatSeconds(step.durationSec);
   return (
-    <View accessible role="listitem" style={styles.row}>
-      <AppText variant="secondary" color="onSurfaceVariant" style={styles.time}>
-        {formatDuration(step.startMs / 1000)}
-      </AppText>
+    <View accessible role="listitem" style={[styles.row, hasLargeText && styles.largeTextRow]}>
+      {!hasLargeText && <StepTime>{startTime}</StepTime>}
       <View style={[styles.icon, { backgroundColor: colors[container] }]}>
         <Icon icon={getStepIcon(step)} size={18} color={indicator} />
       </View>
       <View style={styles.text}>
+        {hasLargeText && <StepTime>{joinDetails([startTime, duration])}</StepTime>}
         <AppText variant="bodyStrong">{step.kind === 'pour' ? text.summary : text.title}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
           {text.hint}
         </AppText>
       </View>
-      <AppText variant="secondary" color="onSurfaceVariant">
-        {formatSeconds(step.durationSec)}
-      </AppText>
+      {!hasLargeText && <StepTime>{duration}</StepTime>}
     </View>
   );
 }
@@ -77,6 +86,7 @@ export function StepList({ scaledRecipe }: { scaledRecipe: Recipe }) {
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  largeTextRow: { alignItems: 'flex-start', paddingTop: SPACING.sm },
   time: { fontVariant: ['tabular-nums'] },
   icon: {
     width: 36,

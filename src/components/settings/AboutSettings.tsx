@@ -40,6 +40,7 @@ export function AboutSettings() {
       </SettingsGroup>
       {failedAction !== null && (
         <NoticeSheet
+          outcome="failure"
           title={t(`settings.${failedAction}.failed.title`)}
           body={t(`settings.${failedAction}.failed.body`, appDetails)}
           onClose={() => setFailedAction(null)}

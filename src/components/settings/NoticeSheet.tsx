@@ -9,19 +9,18 @@ import { Sheet, type SheetProps } from '../ui/Sheet';
 
 /** `body` is selectable, so that an address or a link in it can be copied. */
 export function NoticeSheet({
-  title,
   body,
-  onClose,
   children,
+  ...sheetProps
 }: PropsWithChildren<SheetProps & { body: string }>) {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet {...sheetProps}>
       {children}
       <AppText selectable color="onSurfaceVariant" style={styles.body}>
         {body}
       </AppText>
-      <Button label={t('settings.dismiss')} onPress={onClose} />
+      <Button label={t('settings.dismiss')} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -23,12 +23,13 @@ export function SettingsRow({
   hasWideControl = false,
   children,
 }: PropsWithChildren<SettingsRowProps>) {
-  const isStacked = useHasLargeText() && hasWideControl;
+  const hasLargeText = useHasLargeText();
+  const isStacked = hasLargeText && hasWideControl;
   const color = isDestructive ? 'error' : 'onSurface';
   return (
     <View style={isStacked ? styles.stackedRow : styles.row}>
       <View style={[styles.heading, !isStacked && styles.flexible]}>
-        <Icon icon={icon} color={color} />
+        {!hasLargeText && <Icon icon={icon} color={color} />}
         <AppText variant="bodyStrong" color={color} style={styles.flexible}>
           {label}
         </AppText>

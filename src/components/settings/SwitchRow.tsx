@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { type AppTheme, ICON_SIZES, RADII, SPACING, useThemedStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
@@ -19,6 +20,7 @@ interface SwitchRowProps extends Pick<SettingsRowProps, 'icon' | 'label'> {
 /** The whole row is the switch's touch target. */
 export function SwitchRow({ icon, label, description, isOn, onChange }: SwitchRowProps) {
   const styles = useThemedStyles(buildStyles);
+  const hasLargeText = useHasLargeText();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, THUMB_TIMING) }],
   }));
@@ -35,7 +37,11 @@ export function SwitchRow({ icon, label, description, isOn, onChange }: SwitchRo
           <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbPosition]} />
         </View>
       </SettingsRow>
-      <AppText variant="secondary" color="onSurfaceVariant" style={styles.description}>
+      <AppText
+        variant="secondary"
+        color="onSurfaceVariant"
+        style={[styles.description, !hasLargeText && styles.iconIndent]}
+      >
         {description}
       </AppText>
     </Touchable>
@@ -60,9 +66,6 @@ const buildStyles = ({ colors }: AppTheme) =>
       backgroundColor: colors.outline,
     },
     activeThumb: { backgroundColor: colors.onPrimary },
-    description: {
-      marginTop: -SPACING.sm,
-      marginBottom: SPACING.md,
-      marginLeft: ICON_SIZES.medium + SPACING.md,
-    },
+    description: { marginTop: -SPACING.xs, marginBottom: SPACING.md },
+    iconIndent: { marginLeft: ICON_SIZES.medium + SPACING.md },
   });

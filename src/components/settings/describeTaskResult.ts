@@ -2,6 +2,21 @@ import type { TFunction } from 'i18next';
 
 import { MAX_BACKUP_SIZE_MB } from '../../services/journal/backupFormat';
 import type { JournalTaskResult } from '../../store/journal/journalTask';
+import type { Outcome } from '../ui/OutcomeBadge';
+
+const OUTCOMES: Record<JournalTaskResult['kind'], Outcome | undefined> = {
+  backupShared: 'success',
+  backupEmpty: undefined,
+  backupIncomplete: 'failure',
+  backupUnreadable: 'failure',
+  backupFailed: 'failure',
+  restored: 'success',
+  restoreRefused: 'failure',
+  fileUnreadable: 'failure',
+  restoreFailed: 'failure',
+  deleted: 'success',
+  deleteFailed: 'failure',
+};
 
 function getBody(t: TFunction, result: JournalTaskResult): string {
   switch (result.kind) {
@@ -21,5 +36,9 @@ function getBody(t: TFunction, result: JournalTaskResult): string {
 }
 
 export function describeTaskResult(t: TFunction, result: JournalTaskResult) {
-  return { title: t(`settings.results.${result.kind}.title`), body: getBody(t, result) };
+  return {
+    title: t(`settings.results.${result.kind}.title`),
+    body: getBody(t, result),
+    outcome: OUTCOMES[result.kind],
+  };
 }

@@ -8,10 +8,12 @@ import { ICON_SIZES, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { TimerText } from './TimerText';
+import { useIsCompactTimer } from './useIsCompactTimer';
 
 export function PermissionHint() {
   const { t } = useTranslation();
   const { stepAlerts } = useServices();
+  const isCompact = useIsCompactTimer();
   return (
     <Touchable
       label={`${t('timer.permission.hint')} ${t('timer.permission.action')}`}
@@ -19,10 +21,10 @@ export function PermissionHint() {
       style={styles.hint}
     >
       <Icon icon={BellOff} size={ICON_SIZES.small} />
-      <TimerText variant="secondary" style={styles.message}>
+      <TimerText variant={isCompact ? 'caption' : 'secondary'} style={styles.message}>
         {t('timer.permission.hint')}
       </TimerText>
-      <TimerText variant="secondaryStrong" style={styles.action}>
+      <TimerText variant={isCompact ? 'captionStrong' : 'secondaryStrong'} style={styles.action}>
         {t('timer.permission.action')}
       </TimerText>
     </Touchable>
@@ -37,8 +39,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     marginTop: -SPACING.sm,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN,
   },
   message: { flexShrink: 1 },
-  action: { textDecorationLine: 'underline' },
+  action: { flexShrink: 0, textDecorationLine: 'underline' },
 });

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { getMaxFontScale, type TextVariant, TYPOGRAPHY, useAppTheme } from '../../theme';
 
@@ -19,6 +19,9 @@ export function AppTextInput({ label, variant = 'body', style, ...inputProps }: 
       aria-label={label}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.outline}
+      // iOS derives its cursor and a translucent highlight from this color.
+      selectionColor={Platform.select({ ios: colors.accent, default: colors.outlineVariant })}
+      selectionHandleColor={colors.accent}
       cursorColor={colors.accent}
       style={[styles.input, { fontFamily, fontSize, color: colors.onSurface }, style]}
       {...inputProps}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ignoreFailure } from '../../services/asyncCalls';
 import { useServices } from '../../services/ServicesContext';
 import { BrewerArtwork } from '../artwork/BrewerArtwork';
+import { useAnnouncement } from './announcements';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScreenBody } from './ScreenBody';
@@ -18,6 +19,8 @@ interface FailureScreenProps {
 export function FailureScreen({ failure, onRetry }: FailureScreenProps) {
   const { t } = useTranslation();
   const { splashScreen } = useServices();
+  const title = t(`common.${failure}.title`);
+  useAnnouncement(title);
 
   useEffect(() => {
     void ignoreFailure(() => splashScreen.hideSplash());
@@ -28,8 +31,8 @@ export function FailureScreen({ failure, onRetry }: FailureScreenProps) {
       <ScreenBody>
         <View style={styles.content}>
           <EmptyState
-            artwork={<BrewerArtwork brewerId="cone" size={160} fillLevel={0} />}
-            title={t(`common.${failure}.title`)}
+            renderArtwork={size => <BrewerArtwork brewerId="cone" size={size} fillLevel={0} />}
+            title={title}
             body={t(`common.${failure}.body`)}
             action={{ label: t('common.retry'), onPress: onRetry }}
           />

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type ColorRole, ICON_SIZES, useAppTheme } from '../../theme';
+
+const MAX_ICON_SCALE = 1.5;
 
 interface IconProps {
   icon: LucideIcon;
@@ -18,9 +20,16 @@ export function Icon({
   isFilled = false,
 }: IconProps) {
   const { colors } = useAppTheme();
+  // A small icon grows with the text beside it, up to the size of a large one.
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_ICON_SCALE, ICON_SIZES.large / size);
+
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
+      <Glyph
+        size={size * Math.max(1, scale)}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+      />
     </View>
   );
 }

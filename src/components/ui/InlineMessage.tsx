@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ICON_SIZES, SPACING } from '../../theme';
+import { ICON_SIZES, scaleTypography, SPACING } from '../../theme';
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -20,9 +21,12 @@ interface InlineMessageProps {
 
 export function InlineMessage({ severity = 'error', children }: InlineMessageProps) {
   const { icon, color } = SEVERITIES[severity];
+  const { lineHeight } = scaleTypography('secondary', useWindowDimensions().fontScale);
+  useAnnouncement(children);
+
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.message}>
-      <View style={styles.icon}>
+    <View accessible role="alert" style={styles.message}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} size={ICON_SIZES.small} color={color} />
       </View>
       <AppText variant="secondary" color={color} style={styles.text}>
@@ -34,6 +38,6 @@ export function InlineMessage({ severity = 'error', children }: InlineMessagePro
 
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: SPACING.sm },
-  icon: { paddingTop: SPACING.xxs },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

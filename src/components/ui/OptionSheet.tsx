@@ -14,15 +14,22 @@ export interface Option<Value> {
 }
 
 interface OptionListProps<Value> {
+  /** What a screen reader says for the group. */
+  title: string;
   options: Option<Value>[];
   selectedValue: Value;
   onSelect(value: Value): void;
 }
 
-export function OptionList<Value>({ options, selectedValue, onSelect }: OptionListProps<Value>) {
+export function OptionList<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+}: OptionListProps<Value>) {
   const styles = useThemedStyles(buildStyles);
   return (
-    <View role="radiogroup" style={styles.list}>
+    <View role="radiogroup" aria-label={title} style={styles.list}>
       {options.map(({ value, label, description }) => {
         const isSelected = value === selectedValue;
         return (
@@ -67,7 +74,7 @@ export function OptionSheet<Value>({
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <OptionList {...listProps} onSelect={selectOption} />
+      <OptionList {...listProps} title={title} onSelect={selectOption} />
     </Sheet>
   );
 }

@@ -1,14 +1,19 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme';
 import { useContentInsets } from './useContentInsets';
 
 /** The scrolling content of a screen that has no text field and no footer. */
-export function ScreenBody({ children }: PropsWithChildren) {
+export function ScreenBody({
+  scrollRef,
+  children,
+}: PropsWithChildren<{ scrollRef?: Ref<ScrollView> }>) {
   const contentInsets = useContentInsets();
   return (
-    <ScrollView contentContainerStyle={[contentInsets, styles.content]}>{children}</ScrollView>
+    <ScrollView ref={scrollRef} contentContainerStyle={[contentInsets, styles.content]}>
+      {children}
+    </ScrollView>
   );
 }
 

@@ -8,6 +8,9 @@ import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** The placeholder is the field's only visible label, and it cannot wrap. */
+const MAX_FONT_SCALE = 1.4;
+
 interface SearchFieldProps {
   /** Also the placeholder. */
   label: string;
@@ -33,6 +36,7 @@ export function SearchField({ label, query, onChangeQuery, autoFocus }: SearchFi
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {query !== '' && (

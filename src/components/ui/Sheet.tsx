@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -10,7 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { type AppTheme, RADII, SCREEN_MARGIN, SPACING, useThemedStyles } from '../../theme';
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
+import { type Outcome, OutcomeBadge } from './OutcomeBadge';
 import { useBottomInset } from './useContentInsets';
 
 const MAX_WIDTH = 480;
@@ -19,6 +21,8 @@ const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps {
   title: string;
+  /** Marks a sheet that reports a result. */
+  outcome?: Outcome;
   /** Called for a tap outside the sheet, for Android's back button and when the screen is left. */
   onClose(): void;
 }
@@ -27,13 +31,17 @@ export interface SheetProps {
  * A bottom sheet that is open while it is mounted. iOS presents one modal at a time, so change the
  * content of an open sheet instead of replacing it with another.
  */
-export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({ title, outcome, onClose, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(buildStyles);
   const bottomInset = useBottomInset();
+  const [isShown, setIsShown] = useState(false);
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  // Presenting the modal would interrupt an earlier announcement.
+  useAnnouncement(isShown ? title : null);
 
   useEffect(() => {
     offsetY.set(withTiming(0, SLIDE_TIMING));
@@ -48,6 +56,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <View style={styles.scrim} onAccessibilityEscape={onClose}>
@@ -55,6 +64,8 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
           role="button"
           aria-label={t('common.close')}
           onPress={() => onClose()}
+          // VoiceOver would otherwise tap the center, which a tall sheet covers.
+          onAccessibilityTap={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View style={[styles.sheet, slideStyle]}>
@@ -63,6 +74,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.sm }]}
           >
+            {outcome && <OutcomeBadge outcome={outcome} />}
             <AppText role="heading" variant="headline">
               {title}
             </AppText>
@@ -87,6 +99,9 @@ const buildStyles = ({ colors }: AppTheme) =>
       maxWidth: MAX_WIDTH,
       maxHeight: '88%',
       overflow: 'hidden',
+      // Separates the sheet from the scrim in the dark theme.
+      borderTopWidth: 1,
+      borderColor: colors.track,
       borderTopLeftRadius: RADII.hero,
       borderTopRightRadius: RADII.hero,
       backgroundColor: colors.background,

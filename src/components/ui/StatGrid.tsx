@@ -5,6 +5,7 @@ import {
   type AppTheme,
   ICON_SIZES,
   RADII,
+  scaleTypography,
   SCREEN_MARGIN,
   SPACING,
   useThemedStyles,
@@ -12,7 +13,11 @@ import {
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const MIN_TILE_WIDTH = 84;
+/** The mean width of a character in a value such as "22.2 oz". */
+const CHARACTER_WIDTH_EM = 0.52;
+/** A tile with a shorter value still needs this width for its label. */
+const MIN_VALUE_LENGTH = 6;
+const TILE_GAP = SPACING.sm;
 
 export interface Stat {
   label: string;
@@ -20,13 +25,20 @@ export interface Stat {
   icon?: LucideIcon;
 }
 
-/** Tiles in rows of `columnCount`, or of two where a narrow screen or large text needs it. */
+/** Tiles in rows of `columnCount`, or of two or one where the longest value needs the width. */
 export function StatGrid({ stats, columnCount = 3 }: { stats: Stat[]; columnCount?: 2 | 3 | 4 }) {
   const styles = useThemedStyles(buildStyles);
   const { width, fontScale } = useWindowDimensions();
-  const hasRoom = (width - 2 * SCREEN_MARGIN) / columnCount >= MIN_TILE_WIDTH * fontScale;
+  const valueLength = Math.max(MIN_VALUE_LENGTH, ...stats.map(stat => stat.value.length));
+  const valueWidth = valueLength * CHARACTER_WIDTH_EM * scaleTypography('stat', fontScale).fontSize;
+  const tileWidth = valueWidth + SPACING.md + SPACING.xs;
+  const maxColumnCount = Math.floor(
+    (width - 2 * SCREEN_MARGIN + TILE_GAP) / (tileWidth + TILE_GAP),
+  );
+  const rowLength = maxColumnCount >= columnCount ? columnCount : Math.min(maxColumnCount, 2);
   // One more tile of this width would not fit the row, and the tiles then grow to fill it.
-  const flexBasis = `${100 / ((hasRoom ? columnCount : 2) + 1)}%` as const;
+  const flexBasis = `${100 / (rowLength + 1)}%` as const;
+
   return (
     <View style={styles.grid}>
       {stats.map(({ label, value, icon }) => (
@@ -49,7 +61,7 @@ export function StatGrid({ stats, columnCount = 3 }: { stats: Stat[]; columnCoun
 
 const buildStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
     tile: {
       flexGrow: 1,
       gap: SPACING.xxs,

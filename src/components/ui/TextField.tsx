@@ -1,7 +1,14 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, StyleSheet, type TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
-import { type AppTheme, BUTTON_HEIGHT, RADII, SPACING, useThemedStyles } from '../../theme';
+import {
+  type AppTheme,
+  BUTTON_HEIGHT,
+  RADII,
+  scaleTypography,
+  SPACING,
+  useThemedStyles,
+} from '../../theme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { InlineMessage } from './InlineMessage';
@@ -18,6 +25,9 @@ export function TextField({ suffix, errorMessage, onBlur, ref, ...inputProps }: 
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
+  const { lineHeight } = scaleTypography('body', useWindowDimensions().fontScale);
+  // A placeholder has the input's font, and in bold it would look like a value.
+  const singleLineVariant = inputProps.value === '' ? 'secondary' : 'bodyStrong';
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
   return (
@@ -34,14 +44,18 @@ export function TextField({ suffix, errorMessage, onBlur, ref, ...inputProps }: 
         <View style={styles.valueRow}>
           <AppTextInput
             ref={inputRef}
-            variant={inputProps.multiline ? 'body' : 'bodyStrong'}
+            variant={inputProps.multiline ? 'body' : singleLineVariant}
             accessibilityHint={errorMessage ?? suffix}
             onFocus={() => setIsFocused(true)}
             onBlur={event => {
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, inputProps.multiline && styles.multilineInput]}
+            style={[
+              styles.input,
+              { minHeight: lineHeight },
+              inputProps.multiline && styles.multilineInput,
+            ]}
             {...inputProps}
           />
           {suffix !== undefined && (
@@ -71,6 +85,6 @@ const buildStyles = ({ colors }: AppTheme) =>
     focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
     valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-    input: { flex: 1, minHeight: 24 },
+    input: { flex: 1 },
     multilineInput: { minHeight: BUTTON_HEIGHT, paddingTop: SPACING.xxs, verticalAlign: 'top' },
   });

@@ -59,5 +59,10 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rowText: { flexShrink: 1 },
-  action: { minHeight: TOUCH_TARGET, marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  action: {
+    minHeight: TOUCH_TARGET,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
 });

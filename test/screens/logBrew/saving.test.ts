@@ -117,7 +117,7 @@ describe('Save with invalid fields', () => {
 });
 
 describe('Save with a screen reader', () => {
-  it('announces the topmost message', async () => {
+  it('announces the topmost message first', async () => {
     const { services } = await openBackfillForm();
 
     await press('Save');

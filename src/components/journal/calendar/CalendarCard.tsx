@@ -7,6 +7,7 @@ import { getMonth, shiftMonth } from '../../../domain/calendar';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING, TOUCH_TARGET } from '../../../theme';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -16,6 +17,9 @@ import { HeatmapLegend } from './HeatmapLegend';
 import { MonthGrid } from './MonthGrid';
 import { MonthPager } from './MonthPager';
 import { WeekdayLabels } from './WeekdayLabels';
+
+/** Keeps the title on one line, so that the grid does not move between months. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 interface CalendarCardProps {
   month: string;
@@ -34,6 +38,8 @@ export function CalendarCard({
   const { formatDate } = useFormatters();
   const today = useToday();
   const hasNextMonth = month < getMonth(today);
+  const title = formatDate(`${month}-01`, 'monthYear');
+  useChangeAnnouncement(title);
 
   function handlePage(monthOffset: number) {
     onSelectMonth(shiftMonth(month, monthOffset));
@@ -49,12 +55,12 @@ export function CalendarCard({
         />
         <AppText
           role="heading"
-          aria-live="polite"
           variant="section"
           align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
-          {formatDate(`${month}-01`, 'monthYear')}
+          {title}
         </AppText>
         <IconButton
           icon={ChevronRight}

@@ -32,7 +32,7 @@ export function DeleteEntrySheet({ entryId, onClose }: { entryId: string; onClos
           isBusy={status === 'pending'}
           onPress={handleDelete}
         />
-        <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { findRecipe } from '../../../content/recipes';
 import type { BrewEntry } from '../../../domain/brewEntry';
@@ -11,13 +11,11 @@ import { type Stat, StatGrid } from '../../ui/StatGrid';
 
 /** A longer grind setting gets a row of its own. */
 const MAX_TILE_TEXT_LENGTH = 9;
-const MIN_THREE_COLUMN_WIDTH = 360;
 
 /** The entry's parameters. Those that were left empty have no tile. */
 export function EntryStats({ entry }: { entry: BrewEntry }) {
   const { t } = useTranslation();
   const { formatRatio, formatTemp, formatWeight } = useFormatters();
-  const { width } = useWindowDimensions();
   const { iceG, tempC, totalSec, grindSetting } = entry;
   const recipe = findRecipe(entry.recipeId);
   const timeLabel =
@@ -36,7 +34,7 @@ export function EntryStats({ entry }: { entry: BrewEntry }) {
     totalSec !== null && { label: timeLabel, value: formatDuration(totalSec) },
     grindSetting !== '' && !isGrindSettingLong && grindStat,
   ].filter(stat => stat !== false);
-  const columnCount = width < MIN_THREE_COLUMN_WIDTH || stats.length === 4 ? 2 : 3;
+  const columnCount = stats.length === 4 ? 2 : 3;
 
   return (
     <View style={styles.rows}>

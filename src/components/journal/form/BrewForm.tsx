@@ -9,6 +9,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useSaveDraft } from '../../../hooks/useSaveDraft';
 import type { CurrentBrew } from '../../../store/timer/timerSelectors';
 import { SPACING } from '../../../theme';
+import { SubmitCountContext } from '../../ui/announcements';
 import { Button } from '../../ui/Button';
 import { FormBody } from '../../ui/FormBody';
 import { InlineMessage } from '../../ui/InlineMessage';
@@ -32,7 +33,7 @@ interface BrewFormProps {
 export function BrewForm({ mode, initialDraft, timedBrew }: BrewFormProps) {
   const { t } = useTranslation();
   const form = useBrewForm(initialDraft, mode);
-  const { isDirty } = form.formState;
+  const { isDirty, submitCount } = form.formState;
   const customTags = useCustomTags(form);
   const { scrollRef, contentRef, anchors } = useErrorScroll(form.formState);
   const leaveGuard = useLeaveGuard(mode === 'timer' || isDirty);
@@ -58,22 +59,24 @@ export function BrewForm({ mode, initialDraft, timedBrew }: BrewFormProps) {
     <FormProvider {...form}>
       <FormBody scrollRef={scrollRef} footer={footer}>
         <AnchorsContext value={anchors}>
-          <View ref={contentRef} collapsable={false} style={styles.content}>
-            <BrewSummaryCard initialDraft={initialDraft} />
-            {timedBrew !== null && <DrainingPrompt timedBrew={timedBrew} />}
-            <RatingInput />
-            <TagPicker {...customTags} />
-            <FreeTextField
-              name="notes"
-              label={t('logBrew.notes.label')}
-              placeholder={t('logBrew.notes.placeholder')}
-              multiline
-              scrollEnabled={false}
-            />
-            <DetailsHeading />
-            <BeanField />
-            <DetailFields />
-          </View>
+          <SubmitCountContext value={submitCount}>
+            <View ref={contentRef} collapsable={false} style={styles.content}>
+              <BrewSummaryCard initialDraft={initialDraft} />
+              {timedBrew !== null && <DrainingPrompt timedBrew={timedBrew} />}
+              <RatingInput />
+              <TagPicker {...customTags} />
+              <FreeTextField
+                name="notes"
+                label={t('logBrew.notes.label')}
+                placeholder={t('logBrew.notes.placeholder')}
+                multiline
+                scrollEnabled={false}
+              />
+              <DetailsHeading />
+              <BeanField />
+              <DetailFields />
+            </View>
+          </SubmitCountContext>
         </AnchorsContext>
       </FormBody>
       {leaveGuard.isLeavePending && !isSaving && (

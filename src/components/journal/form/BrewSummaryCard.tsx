@@ -16,13 +16,12 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { InlineMessage } from '../../ui/InlineMessage';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowWindow } from '../../ui/useIsNarrowWindow';
 import { DateButton } from './DateButton';
 import { FieldAnchor } from './FieldAnchor';
 import { RecipeSheet } from './RecipeSheet';
 
 const ARTWORK_SIZE = 56;
-/** Below this width the date moves to its own line. */
-const MIN_RECIPE_WIDTH = 160;
 
 /** The brewer, recipe and date, each with its picker. */
 export function BrewSummaryCard({ initialDraft }: { initialDraft: BrewDraft }) {
@@ -31,6 +30,7 @@ export function BrewSummaryCard({ initialDraft }: { initialDraft: BrewDraft }) {
   const [brewerId, recipeId] = useWatch({ control, name: ['brewerId', 'recipeId'] });
   const { field: dateField, fieldState: dateState } = useController({ control, name: 'date' });
   const hasLargeText = useHasLargeText();
+  const hasArtwork = !useIsNarrowWindow() && !hasLargeText;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = getEntryTitle({ brewerId, recipeId }, t);
   const subtitle =
@@ -43,13 +43,13 @@ export function BrewSummaryCard({ initialDraft }: { initialDraft: BrewDraft }) {
 
   return (
     <FieldAnchor name="date" style={styles.summary}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, hasArtwork && styles.cardWithArtwork]}>
         <Touchable
           label={t('logBrew.recipe.control', { selection: `${title}, ${subtitle}` })}
           onPress={openSheet}
           style={[styles.recipe, hasLargeText && styles.fullWidth]}
         >
-          <BrewerArtwork brewerId={brewerId} size={ARTWORK_SIZE} />
+          {hasArtwork && <BrewerArtwork brewerId={brewerId} size={ARTWORK_SIZE} />}
           <View style={styles.text}>
             <AppText variant="bodyStrong">{title}</AppText>
             <View style={styles.subtitle}>
@@ -78,14 +78,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.sm,
     paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.sm,
     paddingRight: SPACING.md,
   },
+  cardWithArtwork: { paddingLeft: SPACING.sm },
   recipe: {
+    minHeight: ARTWORK_SIZE,
     flexGrow: 1,
-    flexBasis: MIN_RECIPE_WIDTH,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -17,7 +17,7 @@ export function BrewerPicker({ selectedId, onSelect }: BrewerPickerProps) {
   const styles = useThemedStyles(buildStyles);
   return (
     <>
-      <View role="radiogroup" style={styles.tiles}>
+      <View role="radiogroup" aria-label={t('home.chooseBrewer')} style={styles.tiles}>
         {BREWER_IDS.map(brewerId => (
           <Touchable
             key={brewerId}

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TOUCH_TARGET } from '../../../theme';
+import { SPACING, TOUCH_TARGET } from '../../../theme';
 import { Touchable } from '../../ui/Touchable';
 
 /** Gives the `Chip` inside it a full-size touch target. */
@@ -15,5 +15,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
   },
 });

@@ -11,6 +11,7 @@ import { useDrainingSec } from '../../../hooks/useDrainingSec';
 import { formatDuration } from '../../../i18n/formatters';
 import type { CurrentBrew } from '../../../store/timer/timerSelectors';
 import { type ColorRole, ICON_SIZES, SPACING, TOUCH_TARGET } from '../../../theme';
+import { useAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -44,6 +45,8 @@ export function DrainingPrompt({ timedBrew }: { timedBrew: CurrentBrew }) {
   const timeInput = useWatch({ control, name: 'totalSec' });
   const drainingSec = useDrainingSec(timedBrew);
   const [markedSec, setMarkedSec] = useState<number | null>(null);
+  const isResultShown = markedSec !== null && markedSec === timeInput;
+  useAnnouncement(isResultShown ? t('logBrew.draining.result') : null);
 
   function markEnd(totalSec: number): void {
     setMarkedSec(totalSec);
@@ -51,9 +54,9 @@ export function DrainingPrompt({ timedBrew }: { timedBrew: CurrentBrew }) {
     setValue('isTimeMeasured', true, USER_EDIT);
   }
 
-  if (markedSec !== null && markedSec === timeInput) {
+  if (isResultShown) {
     return (
-      <View accessible role="status" aria-live="polite">
+      <View accessible role="status">
         <Banner variant="result" totalSec={markedSec} />
       </View>
     );

@@ -61,6 +61,7 @@ export function RecipeSheet({ initialDraft, onClose }: RecipeSheetProps) {
     <Sheet title={t('logBrew.recipe.title')} onClose={onClose}>
       <BrewerPicker selectedId={brewerId} onSelect={selectBrewer} />
       <OptionList
+        title={t(`brewers.${brewerId}.name`)}
         options={[...recipeOptions, { value: null, label: t('logBrew.recipe.none') }]}
         selectedValue={findRecipe(recipeId)}
         onSelect={selectRecipe}

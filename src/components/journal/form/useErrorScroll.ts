@@ -4,8 +4,6 @@ import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { BrewDraft } from '../../../domain/brewDraft';
-import { ignoreFailure } from '../../../services/asyncCalls';
-import { useServices } from '../../../services/ServicesContext';
 
 /** The fields that can be invalid, from the top of the form down. */
 const FIELD_ORDER = [
@@ -27,9 +25,8 @@ export type AnchorName = (typeof FIELD_ORDER)[number];
 /** The view of each mounted `FieldAnchor`. */
 export const AnchorsContext = createContext(new Map<AnchorName, View | null>());
 
-/** After each submit, scrolls to the topmost invalid field and announces its message. */
+/** After each submit, scrolls to the topmost invalid field. */
 export function useErrorScroll({ errors, submitCount }: FormState<BrewDraft>) {
-  const { stepFeedback } = useServices();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [anchors] = useState(() => new Map<AnchorName, View | null>());
@@ -42,7 +39,6 @@ export function useErrorScroll({ errors, submitCount }: FormState<BrewDraft>) {
     anchors
       .get(name)
       ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
-    void ignoreFailure(() => stepFeedback.announceText(errors[name]?.message ?? ''));
   });
 
   // An effect, so that the measured layout includes the messages.

@@ -49,7 +49,7 @@ const buildStyles = ({ colors }: AppTheme) =>
       borderRadius: RADII.field,
       backgroundColor: colors.background,
     },
-    strengthFault: { width: '60%', alignSelf: 'center' },
+    strengthFault: { width: '75%', alignSelf: 'center' },
     extractionAxis: { flexDirection: 'row', alignItems: 'center' },
     extractionFault: { flex: 1 },
     cup: { width: '40%' },
