@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/hooks/useDoubleTapGuard';
 import { getHeading, press, test } from './appTest';
 
 test('guides a whole brew with a reload in the middle', async ({ page }) => {
@@ -34,6 +35,7 @@ test('keeps the timer controls in one position through every step on a small pho
   const expectedBox = await pauseButton.boundingBox();
 
   for (let stepNumber = 1; stepNumber <= 12; stepNumber += 1) {
+    await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
     await press(page, 'Skip');
     await page.getByText(`Step ${stepNumber} of 12`).waitFor();
 

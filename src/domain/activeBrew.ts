@@ -39,3 +39,9 @@ export function getElapsedMs(brew: ActiveBrew, nowMs: number): number {
 export function getBrewedSec(brew: ActiveBrew, nowMs: number): number {
   return Math.max(0, Math.floor((getElapsedMs(brew, nowMs) - brew.skippedTotalMs) / 1000));
 }
+
+/** False for a brew that is before its count-in because the clock was set back. */
+export function isCountingIn(brew: ActiveBrew, nowMs: number): boolean {
+  const elapsedMs = getElapsedMs(brew, nowMs);
+  return elapsedMs >= -START_DELAY_MS && elapsedMs < 0;
+}

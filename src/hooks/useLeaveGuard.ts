@@ -20,7 +20,7 @@ export interface LeaveGuard {
   leaveToTab(destination: TabDestination): void;
 }
 
-/** While `shouldAsk` is true, holds back the close button, Android's back button and the iOS swipe. */
+/** While `shouldAsk` is true, intercepts the close button and Android's back button. */
 export function useLeaveGuard(shouldAsk: boolean): LeaveGuard {
   const navigation = useNavigation<StackScreenProps<'LogBrew'>['navigation']>();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);

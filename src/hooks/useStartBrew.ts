@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { RecipeId } from '../content/recipes';
+import { isCountingIn } from '../domain/activeBrew';
 import type { BrewParameters } from '../domain/scaling';
 import { startNewBrew, stopActiveBrew } from '../store/timer/brewThunks';
 import { type CurrentBrew, selectCurrentBrew } from '../store/timer/timerSelectors';
@@ -36,7 +37,7 @@ export function useStartBrew() {
     if (!navigation.isFocused()) {
       return;
     }
-    if (currentBrew === null) {
+    if (currentBrew === null || isCountingIn(currentBrew.brew, Date.now())) {
       startBrew(request);
     } else {
       setPendingRequest(request);
@@ -44,7 +45,7 @@ export function useStartBrew() {
   }
 
   function logCurrentBrew(): void {
-    dispatch(stopActiveBrew(Date.now()));
+    dispatch(stopActiveBrew());
     navigation.navigate('LogBrew', { mode: 'timer' });
   }
 

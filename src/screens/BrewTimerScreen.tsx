@@ -2,8 +2,10 @@ import { useCallback, useEffect } from 'react';
 
 import { DoneView } from '../components/timer/DoneView';
 import { RunningTimer } from '../components/timer/RunningTimer';
+import { StopBrewSheet } from '../components/timer/StopBrewSheet';
 import { Screen } from '../components/ui/Screen';
 import { useAppSelector } from '../hooks/storeHooks';
+import { useStopPrompt } from '../hooks/useStopPrompt';
 import { useWakeLock } from '../hooks/useWakeLock';
 import type { StackScreenProps } from '../navigation/routes';
 import { selectCurrentBrew } from '../store/timer/timerSelectors';
@@ -13,6 +15,8 @@ const DONE_VIEW_DURATION_MS = 2000;
 export function BrewTimerScreen({ navigation }: StackScreenProps<'BrewTimer'>) {
   const currentBrew = useAppSelector(selectCurrentBrew);
   const brewState = currentBrew?.brew.state ?? 'discarded';
+  const { isPromptOpen, requestStop, undoStop } = useStopPrompt();
+  const hasExpired = brewState === 'stopped' && !isPromptOpen;
   const openLogBrew = useCallback(
     () => navigation.replace('LogBrew', { mode: 'timer' }),
     [navigation],
@@ -27,18 +31,24 @@ export function BrewTimerScreen({ navigation }: StackScreenProps<'BrewTimer'>) {
     if (brewState === 'discarded') {
       navigation.goBack();
     }
-    // A brew that the user stops opens Log Brew first, so this one has expired. Home offers to log it.
-    if (brewState === 'stopped' && navigation.isFocused()) {
+    if (hasExpired) {
       navigation.popTo('Tabs', { screen: 'Home' });
     }
     return undefined;
-  }, [brewState, navigation, openLogBrew]);
+  }, [brewState, hasExpired, navigation, openLogBrew]);
 
-  if (currentBrew === null || brewState === 'stopped') {
+  if (currentBrew === null || hasExpired) {
     return <Screen />;
   }
   if (brewState === 'finished') {
     return <DoneView currentBrew={currentBrew} />;
   }
-  return <RunningTimer currentBrew={currentBrew} onLog={openLogBrew} />;
+  return (
+    <>
+      <RunningTimer currentBrew={currentBrew} onStop={() => requestStop(currentBrew.brew)} />
+      {isPromptOpen && (
+        <StopBrewSheet stoppedBrew={currentBrew} onLog={openLogBrew} onKeepBrewing={undoStop} />
+      )}
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useDoubleTapGuard';
 import { beginBrew, createBrewAt, getHeading, openRecipe } from '../brewActions';
 import { advanceTime, press, renderApp } from '../renderApp';
 
@@ -119,6 +120,16 @@ describe('steps', () => {
     expect(getHeading('Pour to 100 g')).toBeOnTheScreen();
   });
 
+  it('skips one step on a double tap', async () => {
+    await renderApp({ brew: createBrewAt(5) });
+
+    await press('Skip');
+    await advanceTime(300);
+    await press('Skip');
+
+    expect(screen.getByText('Step 2 of 12')).toBeOnTheScreen();
+  });
+
   it('keeps the instruction visible while paused', async () => {
     await renderApp({ brew: createBrewAt(51) });
 
@@ -169,9 +180,25 @@ describe('Stop', () => {
   });
 
   it('returns to Home without a brew on "Discard"', async () => {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+
     await press('Discard');
 
     expect(screen.getByText('A good first cup')).toBeOnTheScreen();
+  });
+
+  it('ignores the second tap of a double tap, which lands on "Discard"', async () => {
+    await advanceTime(300);
+
+    await press('Discard');
+
+    expect(getHeading('Discard or log?')).toBeOnTheScreen();
+  });
+
+  it('stays stopped when the question is unanswered past the total time', async () => {
+    await advanceTime(300_000);
+
+    expect(screen.getByText('You stopped at 1:23 with 150 g poured.')).toBeOnTheScreen();
   });
 
   it('logs the time of the tap on Stop', async () => {
@@ -181,6 +208,15 @@ describe('Stop', () => {
 
     expect(screen.getByDisplayValue('1:23')).toBeOnTheScreen();
   });
+});
+
+it('asks before discarding a brew after the clock was set back', async () => {
+  const { suspendApp } = await renderApp({ brew: createBrewAt(83) });
+  await suspendApp(-3_600_000);
+
+  await press('Stop');
+
+  expect(getHeading('Discard or log?')).toBeOnTheScreen();
 });
 
 describe('finish', () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useDoubleTapGuard';
 import { createBrewAt, getHeading, openRecipe } from '../brewActions';
 import { createEntry } from '../fixtures/entries';
 import { listStoredEntries } from '../fixtures/storedValues';
@@ -188,9 +189,17 @@ describe('starting while another brew is running', () => {
   });
 
   it('starts the new brew on "Discard it and start"', async () => {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+
     await press('Discard it and start');
 
     expect(getHeading('Get ready')).toBeOnTheScreen();
+  });
+
+  it('ignores the second tap of a double tap on Start', async () => {
+    await press('Discard it and start');
+
+    expect(getHeading('Stop the current brew?')).toBeOnTheScreen();
   });
 
   it('opens Log Brew for the current brew on "Stop and log it"', async () => {
@@ -207,4 +216,14 @@ it('asks "Discard or log?" before replacing a finished brew that is not logged',
   await press('Start brew');
 
   expect(getHeading('Discard or log?')).toBeOnTheScreen();
+});
+
+it('replaces a brew that is still counting in without asking', async () => {
+  await renderApp({ brew: createBrewAt(-3, { recipeId: 'cone-rao-spin' }) });
+  await press('Hide the timer');
+  await openRecipe();
+
+  await press('Start brew');
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName('5 until you start');
 });

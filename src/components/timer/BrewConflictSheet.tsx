@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isBrewInProgress } from '../../domain/activeBrew';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { BrewConflict } from '../../hooks/useStartBrew';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
@@ -19,6 +20,7 @@ const TEXT_KEYS = {
 
 export function BrewConflictSheet({ conflict }: { conflict: BrewConflict }) {
   const { t } = useTranslation();
+  const handleReplace = useDoubleTapGuard(conflict.replaceCurrentBrew, { isMountedByTap: true });
   const { brew, recipe } = conflict.currentBrew;
   const keys = isBrewInProgress(brew) ? TEXT_KEYS.inProgress : TEXT_KEYS.unlogged;
   return (
@@ -31,7 +33,7 @@ export function BrewConflictSheet({ conflict }: { conflict: BrewConflict }) {
         {
           label: t('timer.replace.discardAndStart'),
           variant: 'dangerText',
-          onPress: conflict.replaceCurrentBrew,
+          onPress: handleReplace,
         },
       ]}
       onClose={conflict.cancelRequest}

@@ -1,31 +1,32 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useAnimatedElapsedMs } from '../../hooks/useAnimatedElapsedMs';
 import { useStepDisplay } from '../../hooks/useStepDisplay';
 import { type CurrentBrew, selectAreAlertsBlocked } from '../../store/timer/timerSelectors';
-import { discardBrew } from '../../store/timer/timerSlice';
 import { STEP_COLORS, useAppTheme } from '../../theme';
 import { useBottomInset } from '../ui/useContentInsets';
 import { PermissionHint } from './PermissionHint';
 import { StepBar } from './StepBar';
 import { StepInstruction } from './StepInstruction';
-import { StopBrewSheet } from './StopBrewSheet';
 import { TimerControls } from './TimerControls';
 import { TimerHeader } from './TimerHeader';
 
 /** Brew Timer while the brew is counting in, running or paused. */
-export function RunningTimer({ currentBrew, onLog }: { currentBrew: CurrentBrew; onLog(): void }) {
+export function RunningTimer({
+  currentBrew,
+  onStop,
+}: {
+  currentBrew: CurrentBrew;
+  onStop(): void;
+}) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const dispatch = useAppDispatch();
   const insets = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
   const areAlertsBlocked = useAppSelector(selectAreAlertsBlocked);
-  const [stoppedAtMs, setStoppedAtMs] = useState<number | null>(null);
 
   const { brew, recipe } = currentBrew;
   const display = useStepDisplay(currentBrew);
@@ -37,14 +38,6 @@ export function RunningTimer({ currentBrew, onLog }: { currentBrew: CurrentBrew;
     backgroundColor: withTiming(backgroundColor),
   }));
 
-  function requestStop() {
-    if (progress.step === null) {
-      dispatch(discardBrew());
-    } else {
-      setStoppedAtMs(Date.now());
-    }
-  }
-
   return (
     <Animated.View style={[styles.screen, insets, backgroundStyle]}>
       <TimerHeader title={t(`recipes.${recipe.id}.name`)} />
@@ -54,16 +47,8 @@ export function RunningTimer({ currentBrew, onLog }: { currentBrew: CurrentBrew;
       <TimerControls
         isPaused={brew.state === 'paused'}
         isLastStep={progress.nextStep === null}
-        onStop={requestStop}
+        onStop={onStop}
       />
-      {stoppedAtMs !== null && (
-        <StopBrewSheet
-          currentBrew={currentBrew}
-          stoppedAtMs={stoppedAtMs}
-          onLog={onLog}
-          onClose={() => setStoppedAtMs(null)}
-        />
-      )}
     </Animated.View>
   );
 }

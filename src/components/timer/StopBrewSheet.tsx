@@ -1,39 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
 import { getBrewResult } from '../../domain/brewProgress';
-import { stopBrew } from '../../domain/brewTransitions';
 import { useAppDispatch } from '../../hooks/storeHooks';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatDuration } from '../../i18n/formatters';
-import { stopActiveBrew } from '../../store/timer/brewThunks';
 import type { CurrentBrew } from '../../store/timer/timerSelectors';
 import { discardBrew } from '../../store/timer/timerSlice';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 interface StopBrewSheetProps {
-  currentBrew: CurrentBrew;
-  /** The time of the tap on Stop. The timer keeps running behind the sheet, as the coffee does. */
-  stoppedAtMs: number;
+  stoppedBrew: CurrentBrew;
   onLog(): void;
-  onClose(): void;
+  onKeepBrewing(): void;
 }
 
-export function StopBrewSheet({
-  currentBrew: { brew, recipe },
-  stoppedAtMs,
-  onLog,
-  onClose,
-}: StopBrewSheetProps) {
+export function StopBrewSheet({ stoppedBrew, onLog, onKeepBrewing }: StopBrewSheetProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const dispatch = useAppDispatch();
-  const { brewedSec, pouredG } = getBrewResult(stopBrew(brew, recipe, stoppedAtMs), recipe);
-
-  function stopAndLog() {
-    onLog();
-    dispatch(stopActiveBrew(stoppedAtMs));
-  }
-
+  const handleDiscard = useDoubleTapGuard(() => dispatch(discardBrew()), { isMountedByTap: true });
+  const { brewedSec, pouredG } = getBrewResult(stoppedBrew.brew, stoppedBrew.recipe);
   return (
     <ConfirmSheet
       title={t('timer.stop.title')}
@@ -42,15 +29,11 @@ export function StopBrewSheet({
         weight: formatters.formatWeight(pouredG),
       })}
       actions={[
-        { label: t('timer.stop.log'), onPress: stopAndLog },
-        { label: t('timer.stop.keep'), variant: 'secondary', onPress: onClose },
-        {
-          label: t('timer.stop.discard'),
-          variant: 'dangerText',
-          onPress: () => dispatch(discardBrew()),
-        },
+        { label: t('timer.stop.log'), onPress: onLog },
+        { label: t('timer.stop.keep'), variant: 'secondary', onPress: onKeepBrewing },
+        { label: t('timer.stop.discard'), variant: 'dangerText', onPress: handleDiscard },
       ]}
-      onClose={onClose}
+      onClose={onKeepBrewing}
     />
   );
 }

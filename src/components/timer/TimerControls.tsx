@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/storeHooks';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { pauseActiveBrew, resumeActiveBrew, skipActiveStep } from '../../store/timer/brewThunks';
 import { ICON_SIZES, RADII, SPACING, useAppTheme } from '../../theme';
 import { Icon } from '../ui/Icon';
@@ -57,6 +58,7 @@ interface TimerControlsProps {
 export function TimerControls({ isPaused, isLastStep, onStop }: TimerControlsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const handleSkip = useDoubleTapGuard(() => dispatch(skipActiveStep()));
   return (
     <View style={styles.row}>
       <TimerControl icon={Square} label={t('timer.controls.stop')} onPress={onStop} />
@@ -69,7 +71,7 @@ export function TimerControls({ isPaused, isLastStep, onStop }: TimerControlsPro
       <TimerControl
         icon={isLastStep ? Check : SkipForward}
         label={t(isLastStep ? 'timer.controls.done' : 'timer.controls.skip')}
-        onPress={() => dispatch(skipActiveStep())}
+        onPress={handleSkip}
       />
     </View>
   );

@@ -39,8 +39,8 @@ export function skipActiveStep(): AppThunk {
   return applyTransition(({ brew, recipe }) => skipStep(brew, recipe, Date.now()));
 }
 
-export function stopActiveBrew(stoppedAtMs: number): AppThunk {
-  return applyTransition(({ brew, recipe }) => stopBrew(brew, recipe, stoppedAtMs));
+export function stopActiveBrew(): AppThunk {
+  return applyTransition(({ brew, recipe }) => stopBrew(brew, recipe, Date.now()));
 }
 
 export function settleActiveBrew(): AppThunk {

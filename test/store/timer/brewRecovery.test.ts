@@ -27,6 +27,15 @@ it('is still paused after a kill', async () => {
   expect(screen.getByRole('timer')).toHaveAccessibleName('0:09 to reach 100 g');
 });
 
+it('is still stopped after a kill with "Discard or log?" unanswered', async () => {
+  const { relaunchApp } = await renderApp({ brew: createBrewAt(50) });
+  await press('Stop');
+
+  await relaunchApp(HOUR_MS);
+
+  expect(screen.getByText('Stopped at 0:50')).toBeOnTheScreen();
+});
+
 it('shows Done for a brew that ended during the kill', async () => {
   await renderApp({ brew: createBrewAt(600) });
 

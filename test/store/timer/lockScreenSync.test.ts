@@ -69,7 +69,7 @@ it('moves later alerts earlier by the skipped time', async () => {
 });
 
 it('clears the Lock Screen on stop', async () => {
-  await timer.dispatch(stopActiveBrew(Date.now()));
+  await timer.dispatch(stopActiveBrew());
 
   expect(getLockScreen()).toEqual(EMPTY_LOCK_SCREEN);
 });
@@ -157,7 +157,7 @@ it.each([SERVICE_TIMEOUT_MS / 2, SERVICE_TIMEOUT_MS * 3])(
     delayNextCall(timer.services.liveActivity.syncActivity, delayMs);
     await timer.dispatch(skipActiveStep());
 
-    await timer.dispatch(stopActiveBrew(Date.now()));
+    await timer.dispatch(stopActiveBrew());
     await advanceTime(delayMs);
 
     expect(getLockScreen()).toEqual(EMPTY_LOCK_SCREEN);
@@ -168,7 +168,7 @@ it('retries a removal that rejects', async () => {
   timer.services.stepAlerts.cancelAllAlerts.mockRejectedValueOnce(new Error('Service unavailable'));
   timer.services.liveActivity.endActivity.mockRejectedValueOnce(new Error('Service unavailable'));
 
-  await timer.dispatch(stopActiveBrew(Date.now()));
+  await timer.dispatch(stopActiveBrew());
 
   expect(getLockScreen()).toEqual(EMPTY_LOCK_SCREEN);
 });
@@ -177,7 +177,7 @@ it('stops retrying a removal that always rejects', async () => {
   const { cancelAllAlerts } = timer.services.stepAlerts;
   cancelAllAlerts.mockClear().mockRejectedValue(new Error('Service unavailable'));
 
-  await timer.dispatch(stopActiveBrew(Date.now()));
+  await timer.dispatch(stopActiveBrew());
   await advanceTime(60_000);
 
   expect(cancelAllAlerts).toHaveBeenCalledTimes(3);

@@ -191,7 +191,7 @@ describe.each(SERVICE_METHODS)('a fault in %s.%s', (serviceName, methodName) => 
 
   it('leaves no alert or activity after a stop', async () => {
     await assertWithFault(async timer => {
-      await timer.dispatch(stopActiveBrew(Date.now()));
+      await timer.dispatch(stopActiveBrew());
       await advanceTime(10_000);
 
       expect(timer.listAlertDelaysMs()).toEqual([]);
