@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBrewAt, getHeading } from '../brewActions';
 import { createEntry } from '../fixtures/entries';
+import { createFinishedBrew } from '../logBrewActions';
 import { advanceTime, press, renderApp } from '../renderApp';
 
 it.each([
@@ -149,12 +150,18 @@ describe('a brew in progress', () => {
     expect(getHeading('Pour to 100 g')).toBeOnTheScreen();
   });
 
-  it('becomes "Log it?" when its time runs out', async () => {
+  it('shows Done when its time runs out', async () => {
     await renderApp({ brew: createBrewAt(179) });
     await press('Hide the timer');
 
     await advanceTime(1000);
 
-    expect(screen.getByRole('button', { name: /^Log it\?.*Finished in 3:00$/ })).toBeOnTheScreen();
+    expect(getHeading('Done')).toBeOnTheScreen();
   });
+});
+
+it('offers "Log it?" for a finished brew that is not logged', async () => {
+  await renderApp({ brew: createFinishedBrew() });
+
+  expect(screen.getByRole('button', { name: /^Log it\?.*Finished in 3:00$/ })).toBeOnTheScreen();
 });

@@ -5,23 +5,21 @@ import { settleActiveBrew } from './brewThunks';
 import { setTimerRequested } from './timerSlice';
 
 /**
- * Returns the user to the brew in progress at launch, on a return to the foreground, and on a tap
- * on an alert or on the Live Activity.
+ * Ends a brew whose time ran out while the app was not running. A launch, or a tap on an alert or
+ * on the Live Activity, also returns the user to a brew in progress.
  */
 export function startBrewRecovery(context: EffectContext): StopEffect {
   const { dispatch, getState, services } = context;
 
   function recoverBrew(): void {
-    const { brew } = getState().timer;
-    if (brew === null || !isBrewInProgress(brew)) {
-      return;
-    }
     dispatch(settleActiveBrew());
-    const hasExpired = getState().timer.brew?.state === 'stopped';
-    dispatch(setTimerRequested(!hasExpired));
+    const { brew } = getState().timer;
+    if (brew !== null && isBrewInProgress(brew)) {
+      dispatch(setTimerRequested(true));
+    }
   }
 
   recoverBrew();
-  watchForegroundReturn(context, recoverBrew);
+  watchForegroundReturn(context, () => dispatch(settleActiveBrew()));
   return services.stepAlerts.addPressListener(recoverBrew);
 }

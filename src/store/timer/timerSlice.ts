@@ -23,6 +23,10 @@ export const timerSlice = createSlice({
   initialState,
   reducers: {
     setBrew(state, action: PayloadAction<ActiveBrew>) {
+      // The finish leads to Log Brew, whichever screen is open.
+      if (action.payload.state === 'finished' && state.brew?.state !== 'finished') {
+        state.isTimerRequested = true;
+      }
       state.brew = action.payload;
     },
     discardBrew(state) {

@@ -67,13 +67,22 @@ it('opens the brew on a tap on an alert', async () => {
   expect(getHeading('Pour to 100 g')).toBeOnTheScreen();
 });
 
-it('opens the brew on a return to the foreground', async () => {
+it('leaves a hidden timer hidden on a return to the foreground', async () => {
   const { suspendApp } = await renderApp({ brew: createBrewAt(51) });
   await press('Hide the timer');
 
   await suspendApp(1000);
 
-  expect(getHeading('Pour to 100 g')).toBeOnTheScreen();
+  expect(getHeading('Good morning')).toBeOnTheScreen();
+});
+
+it('shows Done for a hidden brew that ended in the background', async () => {
+  const { suspendApp } = await renderApp({ brew: createBrewAt(51) });
+  await press('Hide the timer');
+
+  await suspendApp(300_000);
+
+  expect(getHeading('Done')).toBeOnTheScreen();
 });
 
 it('drops a snapshot whose entry is already stored', async () => {
