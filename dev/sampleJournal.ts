@@ -72,6 +72,7 @@ function generateEntry(startTime: Date, beanName: string, random: Random): BrewE
     grindSetting: `${GRIND_CLICKS[recipe.grind] + random.getInteger(3)} clicks`,
     totalSec: recipe.totalSec + (isTimeMeasured ? random.getInteger(40) - 15 : 0),
     isTimeMeasured,
+    isStoppedEarly: false,
     ...random.pickItem(TASTINGS),
   };
 }

@@ -35,6 +35,8 @@ export const brewEntrySchema = v.object({
   beanName: createTextSchema(MAX_BEAN_NAME_LENGTH),
   doseG: createRangeSchema(DOSE_RANGE_G),
   waterG: createRangeSchema(WATER_RANGE_G),
+  // True where the timer was stopped before the last pour, so `waterG` gives no ratio to repeat.
+  isStoppedEarly: v.boolean(),
   iceG: v.nullable(createRangeSchema(ICE_RANGE_G)),
   tempC: v.nullable(createRangeSchema(TEMP_RANGE_C)),
   grindSetting: createTextSchema(MAX_GRIND_SETTING_LENGTH),

@@ -1,4 +1,10 @@
-import { type ActiveBrew, getOriginMs, isBrewInProgress, START_DELAY_MS } from './activeBrew';
+import {
+  type ActiveBrew,
+  getOriginMs,
+  isBrewInProgress,
+  isCountingIn,
+  START_DELAY_MS,
+} from './activeBrew';
 import { getBrewProgress } from './brewProgress';
 import type { Recipe } from './recipe';
 
@@ -45,8 +51,11 @@ export function resumeBrew(brew: ActiveBrew, nowMs: number): ActiveBrew {
     return brew;
   }
   // A clock set backwards gives a negative pause, which keeps the remaining time correct.
-  const pausedTotalMs = brew.pausedTotalMs + nowMs - brew.pausedAt;
-  return { ...brew, state: 'running', pausedAt: null, pausedTotalMs };
+  const pauseMs = nowMs - brew.pausedAt;
+  const runningBrew: ActiveBrew = { ...brew, state: 'running', pausedAt: null };
+  return isCountingIn(brew, brew.pausedAt)
+    ? { ...runningBrew, startedAt: brew.startedAt + pauseMs }
+    : { ...runningBrew, pausedTotalMs: brew.pausedTotalMs + pauseMs };
 }
 
 export function finishBrew(brew: ActiveBrew, recipe: Recipe, nowMs: number): ActiveBrew {

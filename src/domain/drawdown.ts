@@ -16,10 +16,15 @@ function getDrawdownEnd(brew: ActiveBrew, recipe: Recipe) {
   return { atMs: brew.endedAt, hasRunOut };
 }
 
-/** True where the user tapped Done on the final drawdown and skipped no step. */
+/** After a pause or a skip, the total time no longer says how fast the coffee drained. */
+export function isUninterrupted(brew: ActiveBrew): boolean {
+  return brew.pausedTotalMs === 0 && brew.skippedTotalMs === 0;
+}
+
+/** True where the user tapped Done on the final drawdown of an uninterrupted brew. */
 export function hasMeasuredDrawdown(brew: ActiveBrew, recipe: Recipe): boolean {
   const end = getDrawdownEnd(brew, recipe);
-  return end !== null && !end.hasRunOut && brew.skippedTotalMs === 0;
+  return end !== null && !end.hasRunOut && isUninterrupted(brew);
 }
 
 /**

@@ -7,17 +7,19 @@ import { type BrewParameters, getDefaultParameters, getRatio, scaleRecipe } from
 /** Water and ice are each rounded to whole grams, so their sum can be off by this much. */
 const ROUNDING_TOLERANCE_G = 1;
 
-/** Null for the recipe's own ratio, and for one out of range, as after a brew stopped early. */
+/** Null for the recipe's own ratio, for one out of range and for a brew that was stopped early. */
 function getRepeatRatio(entry: BrewEntry, recipe: Recipe): number | null {
   const entryRatio = getRatio(entry);
   const recipeAtDose = scaleRecipe(recipe, { ...getDefaultParameters(recipe), doseG: entry.doseG });
   const ratio = clampToRange(entryRatio, RATIO_RANGE);
   const isOutOfRange = Math.abs(ratio - entryRatio) * entry.doseG > ROUNDING_TOLERANCE_G;
-  return isOutOfRange || entryRatio === getRatio(recipeAtDose) ? null : ratio;
+  return entry.isStoppedEarly || isOutOfRange || entryRatio === getRatio(recipeAtDose)
+    ? null
+    : ratio;
 }
 
 /** The grind setting to prefill. It is empty after advice to change the grind. */
-export function getRepeatGrindSetting(entry: BrewEntry, recipe: Recipe): string {
+function getRepeatGrindSetting(entry: BrewEntry, recipe: Recipe): string {
   const changeKind = suggestAdjustment(entry, recipe)?.change.kind;
   return changeKind === 'grindFiner' || changeKind === 'grindCoarser' ? '' : entry.grindSetting;
 }
@@ -32,8 +34,13 @@ export function getRepeatParameters(entry: BrewEntry, recipe: Recipe): BrewParam
   };
 }
 
-/** The recipe's own parameters, with the grind setting of its `lastEntry`. */
+/**
+ * The recipe's own parameters, with the grind setting of its `lastEntry`. Advice changes one thing,
+ * so after advice all parameters are those of `lastEntry`.
+ */
 export function getInitialParameters(recipe: Recipe, lastEntry: BrewEntry | null): BrewParameters {
-  const grindSetting = lastEntry === null ? '' : getRepeatGrindSetting(lastEntry, recipe);
-  return { ...getDefaultParameters(recipe), grindSetting };
+  if (lastEntry !== null && suggestAdjustment(lastEntry, recipe) !== null) {
+    return getRepeatParameters(lastEntry, recipe);
+  }
+  return { ...getDefaultParameters(recipe), grindSetting: lastEntry?.grindSetting ?? '' };
 }

@@ -27,7 +27,11 @@ import { useAppSelector } from '../hooks/storeHooks';
 import { useBrewParameters } from '../hooks/useBrewParameters';
 import { useStartBrew } from '../hooks/useStartBrew';
 import type { StackScreenProps } from '../navigation/routes';
-import { selectEntry, selectLastRecipeEntry } from '../store/journal/journalSelectors';
+import {
+  selectEntry,
+  selectLastGrindSetting,
+  selectLastRecipeEntry,
+} from '../store/journal/journalSelectors';
 
 export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) {
   const { t } = useTranslation();
@@ -44,7 +48,9 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) 
   const { requestBrew, conflict } = useStartBrew();
   const scaledRecipe = scaleRecipe(recipe, parameters);
   const adjustment = previousEntry && suggestAdjustment(previousEntry, recipe);
-  const lastGrindSetting = previousEntry?.grindSetting ?? '';
+  const lastGrindSetting = useAppSelector(
+    state => repeatedEntry?.grindSetting || selectLastGrindSetting(state, recipe.id),
+  );
 
   function handleStart() {
     Keyboard.dismiss();

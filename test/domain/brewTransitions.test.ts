@@ -17,6 +17,13 @@ describe('pauseBrew and resumeBrew', () => {
     expect(getBrewProgress(pauseBrew(brew, 20_000), recipe, 40_000).stepRemainingMs).toBe(25_000);
   });
 
+  it('delays the start by a pause during the count-in', () => {
+    expect(resumeBrew(pauseBrew(brew, -5000), 3000)).toMatchObject({
+      startedAt: 8000,
+      pausedTotalMs: 0,
+    });
+  });
+
   it('keeps the first pause time on a second pause', () => {
     expect(pauseBrew(pauseBrew(brew, 20_000), 30_000).pausedAt).toBe(20_000);
   });

@@ -21,6 +21,10 @@ describe('hasMeasuredDrawdown', () => {
     expect(hasMeasuredDrawdown({ ...doneBrew, skippedTotalMs: 5000 }, recipe)).toBe(false);
   });
 
+  it('is false after a pause', () => {
+    expect(hasMeasuredDrawdown({ ...doneBrew, pausedTotalMs: 5000 }, recipe)).toBe(false);
+  });
+
   it('is false after Stop', () => {
     expect(hasMeasuredDrawdown(stopBrew(createRunningBrew(), recipe, 162_000), recipe)).toBe(false);
   });

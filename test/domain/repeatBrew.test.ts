@@ -15,6 +15,12 @@ describe('getRepeatParameters', () => {
   });
 
   it("takes the recipe's own ratio after a brew that was stopped early", () => {
+    expect(
+      getRepeatParameters(createEntry({ waterG: 200, isStoppedEarly: true }), recipe).ratio,
+    ).toBeNull();
+  });
+
+  it("takes the recipe's own ratio in place of one out of range", () => {
     expect(getRepeatParameters(createEntry({ waterG: 100 }), recipe).ratio).toBeNull();
   });
 

@@ -68,6 +68,17 @@ describe('"Brew again"', () => {
     expect(screen.getByLabelText('Ratio, 1:15')).toBeOnTheScreen();
   });
 
+  it('offers the whole recipe after a brew that was stopped early', async () => {
+    await renderApp({ brew: createBrewAt(96) });
+    await press('Stop');
+    await press('Log this brew');
+    await press('Save');
+
+    await press('Brew', 'tab');
+
+    expect(screen.getByText('15 g · 250 g · 100 °C')).toBeOnTheScreen();
+  });
+
   it('ignores a backfill of an earlier day', async () => {
     const backfill = createEntry({
       date: '2027-01-20',
@@ -119,6 +130,12 @@ describe('"How was it?"', () => {
     await press('How was it?');
 
     expect(screen.getByDisplayValue('Still too hot')).toBeOnTheScreen();
+  });
+
+  it('is offered for an entry without a recipe', async () => {
+    await renderApp({ entries: [createEntry({ rating: null, recipeId: null })] });
+
+    expect(screen.getByText('How was it?')).toBeOnTheScreen();
   });
 
   it.each([{ rating: 4 }, { rating: null, date: '2027-01-22' }])(

@@ -157,6 +157,20 @@ describe('the last brew of the recipe', () => {
     expect(screen.getByPlaceholderText('22 clicks')).toHaveDisplayValue('');
   });
 
+  it('names the last recorded grind setting after a brew without one', async () => {
+    await renderRecipe({
+      entries: [createEntry({ date: '2027-01-22' }), createEntry({ grindSetting: '' })],
+    });
+
+    expect(screen.getByText(/22 clicks$/)).toBeOnTheScreen();
+  });
+
+  it('presets its dose and ratio after advice, so that only one thing changes', async () => {
+    await renderRecipe({ entries: [createEntry({ doseG: 16, waterG: 256, tags: ['sour'] })] });
+
+    expect(screen.getByLabelText('Water, 256 g')).toBeOnTheScreen();
+  });
+
   it('offers the advised ratio with one tap', async () => {
     await renderRecipe({ entries: [createEntry({ tags: ['weak'] })] });
 

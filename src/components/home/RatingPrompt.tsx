@@ -4,20 +4,22 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { BrewEntry } from '../../domain/brewEntry';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useToday } from '../../hooks/useToday';
+import { selectNewestEntry } from '../../store/journal/journalSelectors';
 import { type AppTheme, ICON_SIZES, SPACING, TOUCH_TARGET, useThemedStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-/** Asks for a rating while `entry` is from today and has none. */
-export function RatingPrompt({ entry }: { entry: BrewEntry }) {
+/** Asks for a rating while the newest entry is from today and has none. */
+export function RatingPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(buildStyles);
   const today = useToday();
-  if (entry.rating !== null || entry.date !== today) {
+  const entry = useAppSelector(selectNewestEntry);
+  if (entry === null || entry.rating !== null || entry.date !== today) {
     return null;
   }
   return (

@@ -81,7 +81,7 @@ export function RecipeHero({ entry }: { entry: BrewEntry | null }) {
         onPress: () => requestBrew({ recipeId: recipe.id, parameters }),
       }}
     >
-      {entry && <RatingPrompt entry={entry} />}
+      <RatingPrompt />
     </HeroCard>
   );
 }

@@ -80,3 +80,13 @@ export const selectLastBeanName = createSelector(
   [selectEntriesByMonth],
   entriesByMonth => findNewestEntry(entriesByMonth, entry => entry.beanName !== '')?.beanName ?? '',
 );
+
+/** The newest grind setting that was recorded for `recipeId`, or an empty string. */
+export const selectLastGrindSetting = createSelector(
+  [selectEntriesByMonth, (_state: RootState, recipeId: string) => recipeId],
+  (entriesByMonth, recipeId) =>
+    findNewestEntry(
+      entriesByMonth,
+      entry => entry.recipeId === recipeId && entry.grindSetting !== '',
+    )?.grindSetting ?? '',
+);

@@ -79,6 +79,22 @@ describe('"Still draining?"', () => {
     expect(await saveForm(services)).toMatchObject([{ totalSec: 192, isTimeMeasured: true }]);
   });
 
+  it('leaves the time of a brew with a skipped step unmeasured', async () => {
+    const { services } = await openTimedForm({
+      brew: { ...createFinishedBrew(), skippedTotalMs: 5000 },
+    });
+
+    await press(DRAINING_PROMPT);
+
+    expect(await saveForm(services)).toMatchObject([{ isTimeMeasured: false }]);
+  });
+
+  it('keeps the screen on', async () => {
+    const { services } = await openTimedForm();
+
+    expect(services.wakeLock.acquireLock).toHaveBeenCalledTimes(1);
+  });
+
   it('confirms the new time', async () => {
     await openTimedForm();
     await advanceTime(12_000);

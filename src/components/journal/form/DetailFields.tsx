@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { findRecipe } from '../../../content/recipes';
 import { parseDuration } from '../../../domain/durationInput';
+import { useAppSelector } from '../../../hooks/storeHooks';
 import { useBrewFormContext } from '../../../hooks/useBrewForm';
-import { useDeferredEntries } from '../../../hooks/useDeferredEntries';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { formatDuration } from '../../../i18n/formatters';
+import { selectLastGrindSetting } from '../../../store/journal/journalSelectors';
 import { SPACING } from '../../../theme';
 import { FigureField } from './FigureField';
 import { FreeTextField } from './FreeTextField';
@@ -19,19 +20,14 @@ function normalizeDuration(text: string): string {
   return totalSec === null ? text : formatDuration(totalSec);
 }
 
-function useLastGrindSetting(recipeId: string | null): string | undefined {
-  const entries = useDeferredEntries();
-  return recipeId === null
-    ? undefined
-    : entries.find(entry => entry.recipeId === recipeId && entry.grindSetting !== '')?.grindSetting;
-}
-
 export function DetailFields() {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { control } = useBrewFormContext();
   const [recipeId, iceInput] = useWatch({ control, name: ['recipeId', 'iceG'] });
-  const lastGrindSetting = useLastGrindSetting(recipeId);
+  const lastGrindSetting = useAppSelector(state =>
+    recipeId === null ? '' : selectLastGrindSetting(state, recipeId),
+  );
   const cellStyle = useHasLargeText() ? styles.fullCell : styles.halfCell;
   const hasIce = iceInput !== null || findRecipe(recipeId)?.iceG !== undefined;
   const weightProps = {

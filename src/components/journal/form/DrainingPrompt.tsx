@@ -6,8 +6,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isUninterrupted } from '../../../domain/drawdown';
 import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
 import { useDrainingSec } from '../../../hooks/useDrainingSec';
+import { useWakeLock } from '../../../hooks/useWakeLock';
 import { formatDuration } from '../../../i18n/formatters';
 import type { CurrentBrew } from '../../../store/timer/timerSelectors';
 import { type ColorRole, ICON_SIZES, SPACING, TOUCH_TARGET } from '../../../theme';
@@ -38,6 +40,16 @@ function Banner({ variant, totalSec }: { variant: keyof typeof BANNERS; totalSec
   );
 }
 
+function MarkEndButton({ totalSec, onPress }: { totalSec: number; onPress(): void }) {
+  const { t } = useTranslation();
+  useWakeLock();
+  return (
+    <Touchable label={t('logBrew.draining.prompt')} onPress={onPress}>
+      <Banner variant="prompt" totalSec={totalSec} />
+    </Touchable>
+  );
+}
+
 /** Lets the user mark the real end of a drawdown that outlasted the timer. */
 export function DrainingPrompt({ timedBrew }: { timedBrew: CurrentBrew }) {
   const { t } = useTranslation();
@@ -51,7 +63,7 @@ export function DrainingPrompt({ timedBrew }: { timedBrew: CurrentBrew }) {
   function markEnd(totalSec: number): void {
     setMarkedSec(totalSec);
     setValue('totalSec', totalSec, USER_EDIT);
-    setValue('isTimeMeasured', true, USER_EDIT);
+    setValue('isTimeMeasured', isUninterrupted(timedBrew.brew), USER_EDIT);
   }
 
   if (isResultShown) {
@@ -64,11 +76,7 @@ export function DrainingPrompt({ timedBrew }: { timedBrew: CurrentBrew }) {
   if (drainingSec === null || markedSec !== null) {
     return null;
   }
-  return (
-    <Touchable label={t('logBrew.draining.prompt')} onPress={() => markEnd(drainingSec)}>
-      <Banner variant="prompt" totalSec={drainingSec} />
-    </Touchable>
-  );
+  return <MarkEndButton totalSec={drainingSec} onPress={() => markEnd(drainingSec)} />;
 }
 
 const styles = StyleSheet.create({
