@@ -36,6 +36,10 @@ export function getRatio(weights: BrewWeights): number {
   return getTotalWaterG(weights) / weights.doseG;
 }
 
+export function getChosenRatio(recipe: Recipe, parameters: BrewParameters): number {
+  return parameters.ratio ?? getRatio(recipe);
+}
+
 export function estimateBeverageG(recipe: Recipe): number {
   const retainedG = recipe.doseG * RETAINED_WATER_PER_GRAM + (recipe.undrainedG ?? 0);
   return Math.round((getTotalWaterG(recipe) - retainedG) / 10) * 10;

@@ -22,7 +22,7 @@ import { SectionTitle } from '../components/ui/SectionTitle';
 import { getRecipe } from '../content/recipes';
 import { suggestAdjustment } from '../domain/advice';
 import { getInitialParameters, getRepeatParameters } from '../domain/repeatBrew';
-import { getRatio, scaleRecipe } from '../domain/scaling';
+import { getChosenRatio } from '../domain/scaling';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useBrewParameters } from '../hooks/useBrewParameters';
 import { useStartBrew } from '../hooks/useStartBrew';
@@ -40,13 +40,15 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) 
   const previousEntry = useAppSelector(
     state => repeatedEntry ?? selectLastRecipeEntry(state, recipe.id),
   );
-  const { parameters, changeParameters, doseField, grindSettingError, isValid } = useBrewParameters(
-    repeatedEntry === null
-      ? getInitialParameters(recipe, previousEntry)
-      : getRepeatParameters(repeatedEntry, recipe),
-  );
+  const { parameters, scaledRecipe, changeParameters, doseField, grindSettingError, isValid } =
+    useBrewParameters(
+      recipe,
+      repeatedEntry === null
+        ? getInitialParameters(recipe, previousEntry)
+        : getRepeatParameters(repeatedEntry, recipe),
+    );
   const { requestBrew, conflict } = useStartBrew();
-  const scaledRecipe = scaleRecipe(recipe, parameters);
+  const ratio = getChosenRatio(recipe, parameters);
   const adjustment = previousEntry && suggestAdjustment(previousEntry, recipe);
   const lastGrindSetting = useAppSelector(
     state => repeatedEntry?.grindSetting || selectLastGrindSetting(state, recipe.id),
@@ -76,12 +78,13 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) 
       <FormBody footer={footer}>
         <RecipeHeading recipe={recipe} />
         <DoseCard scaledRecipe={scaledRecipe} field={doseField} />
-        <RecipeStats scaledRecipe={scaledRecipe} ratio={parameters.ratio ?? getRatio(recipe)} />
+        <RecipeStats scaledRecipe={scaledRecipe} ratio={ratio} />
         <GrindCard grind={recipe.grind} lastSetting={lastGrindSetting} />
         {adjustment && (
           <RecipeAdvice
             adjustment={adjustment}
-            parameters={parameters}
+            chosenRatio={ratio}
+            chosenTempC={parameters.tempC}
             onChange={changeParameters}
           />
         )}

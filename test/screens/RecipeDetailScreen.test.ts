@@ -58,6 +58,31 @@ describe('dose', () => {
     expect(screen.getByLabelText('Dose')).toHaveDisplayValue('0.4');
   });
 
+  it("returns to the recipe's exact dose in ounces", async () => {
+    await renderRecipe({ settings: { weightUnit: 'oz' } });
+
+    await press('Decrease: Dose');
+    await press('Increase: Dose');
+
+    expect(screen.getByLabelText('Water, 8.8 oz')).toBeOnTheScreen();
+  });
+
+  it('is refused where it leaves less hot water than an entry can record', async () => {
+    const entry = createEntry({
+      brewerId: 'carafe',
+      recipeId: 'carafe-counter-culture-iced',
+      doseG: 30,
+      waterG: 241,
+      iceG: 119,
+    });
+    await renderApp({ entries: [entry] });
+    await press(/^Brew again,/);
+
+    await typeText('Dose', '5');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/at least 50 g of hot water/);
+  });
+
   it('names the range in ounces', async () => {
     await renderRecipe({ settings: { weightUnit: 'oz' } });
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RATIO_RANGE, TEMP_RANGE_C } from '../../domain/limits';
 import type { Recipe } from '../../domain/recipe';
-import { type BrewParameters, getRatio } from '../../domain/scaling';
+import { type BrewParameters, getChosenRatio } from '../../domain/scaling';
 import { toCelsius, toDisplayTemp } from '../../domain/units';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -64,8 +64,7 @@ export function AdjustmentsCard({
   const { tempUnit, formatRatio, formatTemp } = useFormatters();
   const [isOpened, setIsOpened] = useState(false);
   const isExpanded = isOpened || grindSettingError !== undefined;
-  const recipeRatio = getRatio(recipe);
-  const ratio = parameters.ratio ?? recipeRatio;
+  const ratio = getChosenRatio(recipe, parameters);
   const isChanged = parameters.ratio !== null || parameters.tempC !== recipe.tempC;
   const summary = t(isChanged ? 'recipeDetail.adjust.changed' : 'recipeDetail.adjust.summary');
 
@@ -94,7 +93,7 @@ export function AdjustmentsCard({
             value={ratio}
             increment={RATIO_INCREMENT}
             range={RATIO_RANGE}
-            onChange={newRatio => onChange({ ratio: newRatio === recipeRatio ? null : newRatio })}
+            onChange={newRatio => onChange({ ratio: newRatio })}
           />
           <StepperRow
             label={t('common.fields.tempShort')}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DOSE_RANGE_G } from '../../domain/limits';
 import type { Recipe } from '../../domain/recipe';
 import { estimateBeverageG } from '../../domain/scaling';
-import { toDisplayWeight, toDisplayWeightRange, toGrams } from '../../domain/units';
+import { toDisplayWeight, toDisplayWeightRange } from '../../domain/units';
 import type { DoseField } from '../../hooks/useBrewParameters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { type AppTheme, SPACING, TOUCH_TARGET, useThemedStyles } from '../../theme';
@@ -40,7 +40,7 @@ export function DoseCard({ scaledRecipe, field }: { scaledRecipe: Recipe; field:
           value={toDisplayWeight(scaledRecipe.doseG, weightUnit)}
           increment={DOSE_INCREMENTS[weightUnit]}
           range={toDisplayWeightRange(DOSE_RANGE_G, weightUnit)}
-          onChange={dose => field.setDoseG(toGrams(dose, weightUnit))}
+          onChange={field.setDose}
         >
           <View style={styles.value}>
             <View style={styles.inputBox}>

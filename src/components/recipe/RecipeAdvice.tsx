@@ -8,25 +8,31 @@ import { AdviceCard } from './AdviceCard';
 
 interface RecipeAdviceProps {
   adjustment: Adjustment;
-  parameters: BrewParameters;
+  chosenRatio: number;
+  chosenTempC: number;
   onChange(changes: Partial<BrewParameters>): void;
 }
 
 /** The advice from the last brew. A ratio or temperature that it names is set with one tap. */
-export function RecipeAdvice({ adjustment, parameters, onChange }: RecipeAdviceProps) {
+export function RecipeAdvice({
+  adjustment,
+  chosenRatio,
+  chosenTempC,
+  onChange,
+}: RecipeAdviceProps) {
   const { t } = useTranslation();
   const { formatRatio, formatTemp } = useFormatters();
 
   function getApplyAction(): TipAction | undefined {
     const { change } = adjustment;
-    if (change.kind === 'changeRatio' && change.ratio !== parameters.ratio) {
+    if (change.kind === 'changeRatio' && change.ratio !== chosenRatio) {
       const { ratio } = change;
       return {
         label: t('advice.apply', { value: formatRatio(ratio) }),
         onPress: () => onChange({ ratio }),
       };
     }
-    if (change.kind === 'lowerTemp' && change.tempC !== null && change.tempC !== parameters.tempC) {
+    if (change.kind === 'lowerTemp' && change.tempC !== null && change.tempC !== chosenTempC) {
       const { tempC } = change;
       return {
         label: t('advice.apply', { value: formatTemp(tempC) }),
