@@ -30,6 +30,33 @@ describe('choosing a recipe', () => {
     expect(getField('Water')).toHaveDisplayValue('283');
   });
 
+  it('scales its water to a dose that is typed afterwards', async () => {
+    await openBackfillForm();
+    await pickRecipe('Cone dripper', 'One-cup five pours');
+
+    await typeText('Dose', '17');
+
+    expect(getField('Water')).toHaveDisplayValue('283');
+  });
+
+  it('scales the dose to typed water', async () => {
+    await openBackfillForm();
+    await typeText('Water', '500');
+
+    await pickRecipe('Cone dripper', 'One-cup five pours');
+
+    expect(getField('Dose')).toHaveDisplayValue('30');
+  });
+
+  it('removes its ice on "No recipe"', async () => {
+    const { services } = await openBackfillForm();
+    await pickRecipe('Glass carafe', 'Japanese-style iced');
+
+    await pickRecipe('Cone dripper', 'No recipe');
+
+    expect(await saveForm(services)).toMatchObject([{ iceG: null }]);
+  });
+
   it('keeps a typed figure', async () => {
     await openBackfillForm();
     await typeText('Water', '240');
@@ -85,6 +112,14 @@ describe('choosing a brewer', () => {
     await press('Wave dripper', 'radio');
 
     expect(screen.getByRole('radio', { name: 'No recipe' })).toBeChecked();
+  });
+
+  it('restores the recipe on a return to its brewer', async () => {
+    await press('Wave dripper', 'radio');
+
+    await press('Cone dripper', 'radio');
+
+    expect(screen.getByRole('radio', { name: 'One-cup five pours' })).toBeChecked();
   });
 
   it('keeps the recipe of the same brewer', async () => {

@@ -74,7 +74,7 @@ export function BrewForm({ mode, initialDraft, timedBrew }: BrewFormProps) {
               />
               <DetailsHeading />
               <BeanField />
-              <DetailFields />
+              <DetailFields initialDraft={initialDraft} />
             </View>
           </SubmitCountContext>
         </AnchorsContext>

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findRecipe } from '../../../content/recipes';
+import type { BrewDraft } from '../../../domain/brewDraft';
 import { parseDuration } from '../../../domain/durationInput';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { useBrewFormContext } from '../../../hooks/useBrewForm';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useRecipeFigures } from '../../../hooks/useRecipeFigures';
 import { formatDuration } from '../../../i18n/formatters';
 import { selectLastGrindSetting } from '../../../store/journal/journalSelectors';
 import { SPACING } from '../../../theme';
@@ -20,7 +22,7 @@ function normalizeDuration(text: string): string {
   return totalSec === null ? text : formatDuration(totalSec);
 }
 
-export function DetailFields() {
+export function DetailFields({ initialDraft }: { initialDraft: BrewDraft }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { control } = useBrewFormContext();
@@ -28,6 +30,7 @@ export function DetailFields() {
   const lastGrindSetting = useAppSelector(state =>
     recipeId === null ? '' : selectLastGrindSetting(state, recipeId),
   );
+  const { rescaleFigures } = useRecipeFigures(initialDraft);
   const cellStyle = useHasLargeText() ? styles.fullCell : styles.halfCell;
   const hasIce = iceInput !== null || findRecipe(recipeId)?.iceG !== undefined;
   const weightProps = {
@@ -38,7 +41,12 @@ export function DetailFields() {
   return (
     <View style={styles.grid}>
       <View style={cellStyle}>
-        <FigureField name="doseG" label={t('common.fields.dose')} {...weightProps} />
+        <FigureField
+          name="doseG"
+          label={t('common.fields.dose')}
+          onEdit={rescaleFigures}
+          {...weightProps}
+        />
       </View>
       <View style={cellStyle}>
         <FigureField name="waterG" label={t('common.fields.water')} {...weightProps} />

@@ -12,9 +12,16 @@ interface FigureFieldProps extends Pick<TextFieldProps, 'label' | 'suffix' | 'pl
   formatValue(value: number): string;
   /** Rewrites typed text when the field loses the focus. */
   normalizeText?(text: string): string;
+  onEdit?(): void;
 }
 
-export function FigureField({ name, formatValue, normalizeText, ...fieldProps }: FigureFieldProps) {
+export function FigureField({
+  name,
+  formatValue,
+  normalizeText,
+  onEdit,
+  ...fieldProps
+}: FigureFieldProps) {
   const { control } = useBrewFormContext();
   const { field, fieldState } = useController({ control, name });
   const uneditedValueRef = useRef<number | null>(null);
@@ -30,6 +37,7 @@ export function FigureField({ name, formatValue, normalizeText, ...fieldProps }:
     // Typing the original text again restores the exact value behind it.
     const isOriginalText = text === formatInput(uneditedValueRef.current);
     field.onChange(isOriginalText ? uneditedValueRef.current : text);
+    onEdit?.();
   }
 
   function finishEditing(): void {

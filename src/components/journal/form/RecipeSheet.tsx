@@ -1,12 +1,13 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type BundledRecipe, findRecipe, listBrewerRecipes } from '../../../content/recipes';
 import type { BrewDraft } from '../../../domain/brewDraft';
 import type { BrewerId } from '../../../domain/recipe';
-import { listRecipeFigures } from '../../../domain/recipeFigures';
 import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecipeFigures } from '../../../hooks/useRecipeFigures';
 import { formatDuration, joinDetails } from '../../../i18n/formatters';
 import { OptionList } from '../../ui/OptionSheet';
 import { Sheet } from '../../ui/Sheet';
@@ -22,6 +23,8 @@ export function RecipeSheet({ initialDraft, onClose }: RecipeSheetProps) {
   const formatters = useFormatters();
   const { control, getValues, setValue } = useBrewFormContext();
   const [brewerId, recipeId] = useWatch({ control, name: ['brewerId', 'recipeId'] });
+  const [openingRecipe] = useState(findRecipe(recipeId));
+  const { fillFigures } = useRecipeFigures(initialDraft);
   const recipeOptions = listBrewerRecipes(brewerId).map(recipe => ({
     value: recipe,
     label: t(`recipes.${recipe.id}.name`),
@@ -33,27 +36,14 @@ export function RecipeSheet({ initialDraft, onClose }: RecipeSheetProps) {
   }));
 
   function selectBrewer(selectedId: BrewerId): void {
-    if (selectedId !== brewerId) {
-      setValue('brewerId', selectedId, USER_EDIT);
-      setValue('recipeId', null, USER_EDIT);
-    }
-  }
-
-  function fillFigures(recipe: BundledRecipe): void {
-    const draftState = { draft: getValues(), initialDraft, units: formatters };
-    for (const { name, value } of listRecipeFigures(recipe, draftState)) {
-      setValue(name, value, USER_EDIT);
-      if (name === 'totalSec') {
-        setValue('isTimeMeasured', false, USER_EDIT);
-      }
-    }
+    const recipe = openingRecipe?.brewerId === selectedId ? openingRecipe : null;
+    setValue('brewerId', selectedId, USER_EDIT);
+    setValue('recipeId', recipe?.id ?? null, USER_EDIT);
   }
 
   function selectRecipe(recipe: BundledRecipe | null): void {
     setValue('recipeId', recipe?.id ?? null, USER_EDIT);
-    if (recipe !== null) {
-      fillFigures(recipe);
-    }
+    fillFigures();
     onClose();
   }
 
