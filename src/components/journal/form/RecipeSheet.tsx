@@ -21,7 +21,7 @@ interface RecipeSheetProps {
 export function RecipeSheet({ initialDraft, onClose }: RecipeSheetProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { control, getValues, setValue } = useBrewFormContext();
+  const { control, setValue } = useBrewFormContext();
   const [brewerId, recipeId] = useWatch({ control, name: ['brewerId', 'recipeId'] });
   const [openingRecipe] = useState(findRecipe(recipeId));
   const { fillFigures } = useRecipeFigures(initialDraft);
