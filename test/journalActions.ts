@@ -5,7 +5,7 @@ import type { BrewEntry } from '../src/domain/brewEntry';
 import { LIGHT_COLORS } from '../src/theme';
 import { createEntry } from './fixtures/entries';
 import { normalizeSpaces } from './fixtures/localization';
-import { press, renderApp, typeText } from './renderApp';
+import { press, renderApp, type RenderOptions, typeText } from './renderApp';
 
 /** Only the label of a brew row has a dose followed by water. */
 const BREW_ROW_LABEL = /, [\d.]+ (g|oz) · [\d.]+ (g|oz)/;
@@ -16,8 +16,6 @@ const HEATMAP_COLORS = [
   LIGHT_COLORS.heatmapLevel2,
   LIGHT_COLORS.heatmapLevel3,
 ];
-
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
 /** Launches the app and opens the Journal tab. */
 export async function renderJournal(options?: RenderOptions) {

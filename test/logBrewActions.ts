@@ -6,12 +6,7 @@ import type { FakeServices } from './fakes/fakeServices';
 import { LAUNCH_TIME_MS } from './fixtures/clock';
 import { listStoredEntries } from './fixtures/storedValues';
 import { openBrewRow, renderJournal } from './journalActions';
-import { press, renderApp, typeText } from './renderApp';
-
-type RenderOptions = Parameters<typeof renderApp>[0];
-
-export const DONE_VIEW_DURATION_MS = 2000;
-export const IMPERIAL_UNITS = { weightUnit: 'oz', tempUnit: 'F' } as const;
+import { press, renderApp, type RenderOptions, typeText } from './renderApp';
 
 /** A stored brew whose time ran out at the moment of the launch. */
 export function createFinishedBrew() {

@@ -30,7 +30,7 @@ async function launchApp(services: FakeServices, onCommit: () => void) {
   await advanceTime(0);
 }
 
-interface RenderOptions extends StoredData {
+export interface RenderOptions extends StoredData {
   nowMs?: number;
   /** Changes the fakes before the launch. */
   configureServices?(services: FakeServices): void;

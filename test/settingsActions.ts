@@ -1,10 +1,10 @@
 import { FINAL_STEP_DELAY_MS } from '../src/components/settings/DeleteAllSheet';
 import type { FakeServices } from './fakes/fakeServices';
 import { createPickedFile } from './fixtures/backups';
-import { advanceTime, press, renderApp } from './renderApp';
+import { advanceTime, press, renderApp, type RenderOptions } from './renderApp';
 
 /** Launches the app and opens Settings from Home. */
-export async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
+export async function renderSettings(options?: RenderOptions) {
   const app = await renderApp(options);
   await press('Settings');
   return app;

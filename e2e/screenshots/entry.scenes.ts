@@ -1,6 +1,7 @@
 import { createEntry } from '../../test/fixtures/entries';
+import { IMPERIAL_UNITS } from '../../test/fixtures/localization';
 import { injectStorageFault } from './previewStorage';
-import { CONE_RECIPE_ID, IMPERIAL_SETTINGS, SAMPLE_ENTRIES } from './sceneData';
+import { CONE_RECIPE_ID, SAMPLE_ENTRIES } from './sceneData';
 import { test } from './sceneTest';
 
 test('manual iced entry in ounces', async ({ app, t }) => {
@@ -13,7 +14,7 @@ test('manual iced entry in ounces', async ({ app, t }) => {
     iceG: 200,
     rating: null,
   });
-  await app.launch({ entries: [entry], settings: IMPERIAL_SETTINGS });
+  await app.launch({ entries: [entry], settings: IMPERIAL_UNITS });
   await app.pressControl(t('common.tabs.journal'), 'tab');
   await app.pressCard(entry.beanName);
   await app.captureFullHeight('entry-manual');

@@ -1,11 +1,6 @@
 import { BREWER_IDS } from '../../src/domain/recipe';
-import {
-  CONE_RECIPE_ID,
-  ICED_RECIPE_ID,
-  IMPERIAL_SETTINGS,
-  SAMPLE_ENTRIES,
-  SWITCH_RECIPE_ID,
-} from './sceneData';
+import { IMPERIAL_UNITS } from '../../test/fixtures/localization';
+import { CONE_RECIPE_ID, ICED_RECIPE_ID, SAMPLE_ENTRIES, SWITCH_RECIPE_ID } from './sceneData';
 import { test } from './sceneTest';
 
 test('recipe lists', async ({ app, t }) => {
@@ -49,7 +44,7 @@ test('iced recipe', async ({ app }) => {
 });
 
 test('ounces and Fahrenheit', async ({ app }) => {
-  await app.launch({ settings: IMPERIAL_SETTINGS });
+  await app.launch({ settings: IMPERIAL_UNITS });
   await app.openRecipe('carafe-stumptown-three-pour');
   await app.captureScreen('recipe-ounces');
 });

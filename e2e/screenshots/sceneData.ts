@@ -2,7 +2,6 @@ import { generateJournal } from '../../dev/sampleJournal';
 import { TODAY } from '../../test/fixtures/clock';
 
 export const SAMPLE_ENTRIES = generateJournal(60, TODAY);
-export const IMPERIAL_SETTINGS = { weightUnit: 'oz', tempUnit: 'F' } as const;
 
 export const CONE_RECIPE_ID = 'cone-hoffmann-one-cup';
 export const ICED_RECIPE_ID = 'carafe-counter-culture-iced';

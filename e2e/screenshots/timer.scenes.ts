@@ -1,5 +1,6 @@
 import { getRecipe } from '../../src/content/recipes';
-import { CONE_RECIPE_ID, ICED_RECIPE_ID, IMPERIAL_SETTINGS, SWITCH_RECIPE_ID } from './sceneData';
+import { IMPERIAL_UNITS } from '../../test/fixtures/localization';
+import { CONE_RECIPE_ID, ICED_RECIPE_ID, SWITCH_RECIPE_ID } from './sceneData';
 import { test } from './sceneTest';
 
 test('cone brew', async ({ app }) => {
@@ -37,7 +38,7 @@ test('iced brew', async ({ app }) => {
 });
 
 test('ounces with alerts denied', async ({ app, t }) => {
-  await app.launch({ settings: IMPERIAL_SETTINGS, areAlertsDenied: true });
+  await app.launch({ settings: IMPERIAL_UNITS, areAlertsDenied: true });
   await app.startBrew(SWITCH_RECIPE_ID);
   await app.advanceBrewTo(110);
   await app.captureScreen('timer-alerts-denied');

@@ -10,7 +10,7 @@ const TEMP_DECREMENT_C = 4;
 
 type FlowRate = 'fast' | 'slow';
 
-export type Symptom = FaultTag | 'sourAndBitter' | 'sourAndSlow' | 'bitterAndFast';
+type Symptom = FaultTag | 'sourAndBitter' | 'sourAndSlow' | 'bitterAndFast';
 
 export type BrewChange =
   | { kind: 'grindFiner' | 'grindCoarser' | 'pourEvenly' | 'agitateLess' | 'dilute' }

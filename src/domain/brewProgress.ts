@@ -33,7 +33,7 @@ export function getBrewProgress(brew: ActiveBrew, recipe: Recipe, nowMs: number)
   return getProgressAtElapsed(recipe, getElapsedMs(brew, nowMs));
 }
 
-export interface BrewResult {
+interface BrewResult {
   brewedSec: number;
   /** The target of the last pour that began. */
   pouredG: number;

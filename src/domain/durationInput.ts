@@ -10,10 +10,9 @@ const NONZERO_DIGIT_PATTERN = /^[1-9]$/;
  * - `ambiguousSeconds`: `3.5` may be 3:05, 3:30 or 3:50.
  * - `secondsOverflow`: the seconds of `3:75` or `180` exceed 59.
  */
-export type DurationError = 'malformed' | 'ambiguousUnit' | 'ambiguousSeconds' | 'secondsOverflow';
+type DurationError = 'malformed' | 'ambiguousUnit' | 'ambiguousSeconds' | 'secondsOverflow';
 
-export type DurationResult =
-  { totalSec: number; error: null } | { totalSec: null; error: DurationError };
+type DurationResult = { totalSec: number; error: null } | { totalSec: null; error: DurationError };
 
 /** Reads minutes and seconds as typed on a keypad with no colon key. It checks no range. */
 export function parseDuration(text: string): DurationResult {

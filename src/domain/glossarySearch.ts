@@ -7,12 +7,12 @@ export interface GlossaryText {
   definition: string;
 }
 
-export interface GlossaryGroup<Entry> {
+interface GlossaryGroup<Entry> {
   initial: string;
   entries: Entry[];
 }
 
-export interface GlossaryMatches<Entry> {
+interface GlossaryMatches<Entry> {
   /** Entries whose term contains the query. Those that start with it come first. */
   termMatches: Entry[];
   /** The other entries whose summary or definition contains the query. */

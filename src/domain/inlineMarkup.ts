@@ -1,4 +1,4 @@
-export interface TextSpan {
+interface TextSpan {
   text: string;
   /** Set where the span links to a glossary term. */
   termId?: string;

@@ -11,7 +11,7 @@ export interface SearchDocument {
   text: string;
 }
 
-export interface ExcerptWord {
+interface ExcerptWord {
   text: string;
   isMatch: boolean;
 }

@@ -73,7 +73,7 @@ export function scaleRecipe<Id extends string>(
   };
 }
 
-export type BrewerFit = 'fits' | 'overflows' | 'underfills';
+type BrewerFit = 'fits' | 'overflows' | 'underfills';
 
 /** Compares `parameters` with the capacity of the brewer size that `recipe` was written for. */
 export function getBrewerFit(recipe: Recipe, parameters: BrewParameters): BrewerFit {

@@ -43,7 +43,7 @@ export function getStepChime(step: RecipeStep): Chime {
   return isPourStep(step) ? 'pour' : 'stop';
 }
 
-export interface KettleCooling {
+interface KettleCooling {
   coolWaterG: number;
   tempC: number;
 }

@@ -22,7 +22,6 @@ export type Language = (typeof LANGUAGES)[number];
 export type ThemePreference = Settings['theme'];
 export type WeightUnit = Settings['weightUnit'];
 export type TempUnit = Settings['tempUnit'];
-export type StepSound = Settings['stepSound'];
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',

@@ -15,7 +15,7 @@ export const FAULT_TAGS = ['sour', 'bitter', 'weak', 'strong', 'drying'] as cons
 export const PRESET_TAGS = [...FLAVOR_TAGS, ...FAULT_TAGS] as const;
 
 export type FaultTag = (typeof FAULT_TAGS)[number];
-export type PresetTag = (typeof PRESET_TAGS)[number];
+type PresetTag = (typeof PRESET_TAGS)[number];
 
 export function isPresetTag(tag: string): tag is PresetTag {
   return PRESET_TAGS.some(presetTag => presetTag === tag);

@@ -11,11 +11,8 @@ export function useRecipeFigures(initialDraft: BrewDraft) {
 
   function applyFigures(listFigures: typeof listRecipeFigures): void {
     const draft = getValues();
-    for (const { name, value } of listFigures(findRecipe(draft.recipeId), {
-      draft,
-      initialDraft,
-      units,
-    })) {
+    const changes = listFigures(findRecipe(draft.recipeId), { draft, initialDraft, units });
+    for (const { name, value } of changes) {
       setValue(name, value, USER_EDIT);
       if (name === 'totalSec') {
         setValue('isTimeMeasured', false, USER_EDIT);

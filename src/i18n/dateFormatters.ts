@@ -15,7 +15,7 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 /**
  * An `Intl.DateTimeFormat` is slow to construct and keeps the time zone of its construction. These

@@ -28,3 +28,8 @@ export function describeChange(change: BrewChange, t: TFunction, formatters: For
   }
   return t(`advice.change.${change.kind}`);
 }
+
+/** Keeps a setting such as "22 clicks" on one line with a no-break space. */
+export function formatGrindSetting(grindSetting: string): string {
+  return grindSetting.replace(/(\d) /, '$1\u00a0');
+}

@@ -13,7 +13,7 @@ import { createDateFormatters } from './dateFormatters';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export interface FormatterOptions {
+interface FormatterOptions {
   t: TFunction;
   languageTag: string;
   weightUnit: WeightUnit;

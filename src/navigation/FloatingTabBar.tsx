@@ -9,7 +9,7 @@ import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { useBottomInset } from '../components/ui/useContentInsets';
-import { useIsNarrowWindow } from '../components/ui/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { type AppTheme, RADII, SPACING, TAB_BAR_HEIGHT, useThemedStyles } from '../theme';
 import { TabBarBackdrop } from './TabBarBackdrop';
 

@@ -10,7 +10,7 @@ import { useWakeLock } from '../hooks/useWakeLock';
 import type { StackScreenProps } from '../navigation/routes';
 import { selectCurrentBrew } from '../store/timer/timerSelectors';
 
-const DONE_VIEW_DURATION_MS = 2000;
+export const DONE_VIEW_DURATION_MS = 2000;
 
 export function BrewTimerScreen({ navigation }: StackScreenProps<'BrewTimer'>) {
   const currentBrew = useAppSelector(selectCurrentBrew);

@@ -105,7 +105,7 @@ export interface PickedFile {
 
 export interface BackupFile {
   /** Offers `text` as a JSON file through the share sheet. */
-  shareFile(fileName: string, text: string): Promise<'shared' | 'cancelled'>;
+  shareFile(fileName: string, text: string): Promise<'shared' | 'canceled'>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

@@ -6,11 +6,8 @@ import { activeBrewSchema } from '../domain/activeBrew';
 import { parseJson } from '../domain/schemas';
 import { settingsSchema } from '../domain/settings';
 import { STORAGE_TIMEOUT_MS, withTimeout } from '../services/asyncCalls';
-import { FORMAT_VERSION, STORAGE_KEY_PREFIX } from '../services/storageFormat';
+import { ACTIVE_BREW_KEY, FORMAT_VERSION, SETTINGS_KEY } from '../services/storageFormat';
 import type { KeyValueStorage } from '../services/types';
-
-const SETTINGS_KEY = `${STORAGE_KEY_PREFIX}settings`;
-const ACTIVE_BREW_KEY = `${STORAGE_KEY_PREFIX}activeBrew`;
 
 const persistMetadataSchema = v.object({
   version: v.literal(FORMAT_VERSION),
@@ -30,7 +27,7 @@ const storedActiveBrewSchema = v.object({
   _persist: persistMetadataSchema,
 });
 
-export interface StoredSlice {
+interface StoredSlice {
   key: string;
   state: PersistedState;
 }

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { DONE_VIEW_DURATION_MS } from '../../src/screens/BrewTimerScreen';
 import { beginBrew, createBrewAt, getHeading } from '../brewActions';
 import { LAUNCH_TIME_MS } from '../fixtures/clock';
 import { createEntry } from '../fixtures/entries';
+import { IMPERIAL_UNITS } from '../fixtures/localization';
 import { getShadeLevel } from '../journalActions';
 import {
-  DONE_VIEW_DURATION_MS,
   getField,
-  IMPERIAL_UNITS,
   openBackfillForm,
   openEditForm,
   openTimedForm,

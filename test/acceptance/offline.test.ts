@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { DONE_VIEW_DURATION_MS } from '../../src/screens/BrewTimerScreen';
 import { beginBrew } from '../brewActions';
 import { getShadeLevel } from '../journalActions';
-import { DONE_VIEW_DURATION_MS } from '../logBrewActions';
 import { advanceTime, press, renderApp } from '../renderApp';
 
 function renderOffline() {

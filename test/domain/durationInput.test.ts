@@ -4,7 +4,7 @@ import { parseDuration } from '../../src/domain/durationInput';
 import { TOTAL_TIME_RANGE_SEC } from '../../src/domain/limits';
 import { formatDuration } from '../../src/i18n/formatters';
 
-const RUN_OPTIONS = { seed: 312, numRuns: 1000 };
+const PROPERTY_OPTIONS = { seed: 312, numRuns: 1000 };
 const totalSecArbitrary = fc.integer(TOTAL_TIME_RANGE_SEC);
 const separatorArbitrary = fc.constantFrom(':', '.', ',', ' ', "'", '’', ' : ', '');
 const keypadTextArbitrary = fc.string({ unit: fc.constantFrom(...'0123456789:., '), maxLength: 6 });
@@ -49,7 +49,7 @@ describe('parseDuration', () => {
 
         expect(parseDuration(text).totalSec).toBe(totalSec);
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -59,7 +59,7 @@ describe('parseDuration', () => {
       fc.property(keypadTextArbitrary, paddingArbitrary, (text, padding) => {
         expect(parseDuration(padding + text + padding)).toEqual(parseDuration(text));
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -70,7 +70,7 @@ describe('parseDuration', () => {
       fc.property(fc.tuple(minutesArbitrary, separatorArbitrary, secondsArbitrary), parts => {
         expect(parseDuration(parts.join('')).error).toBe('secondsOverflow');
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -79,7 +79,7 @@ describe('parseDuration', () => {
       fc.property(keypadTextArbitrary, keypadTextArbitrary, (prefix, suffix) => {
         expect(parseDuration(`${prefix}-${suffix}`).error).toBe('malformed');
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -90,7 +90,7 @@ describe('parseDuration', () => {
 
         expect(Number.isInteger(totalSec)).toBe(error === null);
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 });

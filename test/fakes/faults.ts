@@ -3,7 +3,7 @@ export const LATE_DELAY_MS = 90_000;
 
 export const hangForever = () => new Promise(() => {});
 
-const waitPastTimeouts = () => new Promise(resolve => setTimeout(resolve, LATE_DELAY_MS));
+const waitForDelay = (delayMs: number) => new Promise(resolve => setTimeout(resolve, delayMs));
 
 function takeFirstHalf(batch: string[] | Record<string, string>) {
   return Array.isArray(batch)
@@ -22,14 +22,23 @@ export const FAULTS = {
   },
   hangs: hangForever,
   'takes effect, then hangs': (call, parameters) => call(...parameters).then(hangForever),
-  'takes effect late': (call, parameters) => waitPastTimeouts().then(() => call(...parameters)),
-  'answers late': (call, parameters) => call(...parameters).finally(waitPastTimeouts),
+  'takes effect late': (call, parameters, delayMs) =>
+    waitForDelay(delayMs).then(() => call(...parameters)),
+  'answers late': (call, parameters, delayMs) =>
+    call(...parameters).finally(() => waitForDelay(delayMs)),
 };
 
-export type FaultName = keyof typeof FAULTS;
+type FaultName = keyof typeof FAULTS;
 
-/** Applies a fault to one call: the one at `callIndex` among the next calls of all `methods`. */
-export function injectFault(methods: jest.Mock[], faultName: FaultName, callIndex = 0) {
+/**
+ * Applies a fault to one call: the one at `callIndex` among the next calls of all `methods`.
+ * `delayMs` is the delay of a late fault.
+ */
+export function injectFault(
+  methods: jest.Mock[],
+  faultName: FaultName,
+  { callIndex = 0, delayMs = LATE_DELAY_MS } = {},
+) {
   const implementations = new Map(methods.map(method => [method, method.getMockImplementation()]));
   let callCount = 0;
 
@@ -44,7 +53,7 @@ export function injectFault(methods: jest.Mock[], faultName: FaultName, callInde
         return call(...parameters);
       }
       removeFault();
-      return FAULTS[faultName](call, parameters);
+      return FAULTS[faultName](call, parameters, delayMs);
     }),
   );
   return { wasTriggered: () => callCount > callIndex, removeFault };

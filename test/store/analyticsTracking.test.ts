@@ -8,8 +8,8 @@ import { changeSettings } from '../../src/store/settingsSlice';
 import { injectFault, LATE_DELAY_MS } from '../fakes/faults';
 import { createNumberedEntries, editNotes } from '../fixtures/backups';
 import { createEntry } from '../fixtures/entries';
-import { advanceTime, launchJournal } from './journal/launchJournal';
-import { delayNextCall } from './timer/launchTimer';
+import { launchJournal } from './launchJournal';
+import { advanceTime } from './launchStore';
 
 const ENTRY_EVENT = { name: 'entryAdded', properties: { brewerId: 'cone', source: 'timer' } };
 const DISABLE_ACTION = changeSettings({ analyticsEnabled: false });
@@ -128,7 +128,7 @@ describe('the queue', () => {
 
   it('does not delay a save while its own write hangs', async () => {
     const app = await launchJournal();
-    injectFault([app.services.storage.setItem], 'hangs', 1);
+    injectFault([app.services.storage.setItem], 'hangs', { callIndex: 1 });
 
     await app.dispatch(saveEntry(createEntry()));
     await app.dispatch(saveEntry(createEntry()));
@@ -149,7 +149,7 @@ describe('turning the setting off', () => {
 
   it('empties the queue again after a write that was in flight', async () => {
     const { services, dispatch } = await launchWithoutSink();
-    injectFault([services.storage.setItem], 'takes effect late', 1);
+    injectFault([services.storage.setItem], 'takes effect late', { callIndex: 1 });
     await dispatch(saveEntry(createEntry()));
 
     await dispatch(DISABLE_ACTION);
@@ -171,7 +171,7 @@ describe('turning the setting off', () => {
 
   it('stops an event that is waiting for the connectivity check', async () => {
     const { services, dispatch } = await launchJournal();
-    delayNextCall(services.connectivity.isConnected, 1000);
+    injectFault([services.connectivity.isConnected], 'takes effect late', { delayMs: 1000 });
     await dispatch(saveEntry(createEntry()));
 
     await dispatch(DISABLE_ACTION);

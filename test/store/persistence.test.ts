@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { STORAGE_TIMEOUT_MS } from '../../src/services/asyncCalls';
+import { ACTIVE_BREW_KEY, SETTINGS_KEY } from '../../src/services/storageFormat';
 import { createBrewAt, getHeading } from '../brewActions';
 import { injectFault } from '../fakes/faults';
 import { LAUNCH_TIME_MS } from '../fixtures/clock';
 import { createEntry } from '../fixtures/entries';
 import { buildStoredValues } from '../fixtures/storedValues';
 import { advanceTime, press, renderApp } from '../renderApp';
-
-const SETTINGS_KEY = 'stillpour:settings';
-const BREW_KEY = 'stillpour:activeBrew';
 
 const storedData = {
   settings: { weightUnit: 'oz' },
@@ -33,7 +31,8 @@ describe.each([
     beforeEach(async () => {
       ({ services } = await renderApp({
         ...storedData,
-        configureServices: ({ storage }) => injectFault([storage.getItem], faultName, callIndex),
+        configureServices: ({ storage }) =>
+          injectFault([storage.getItem], faultName, { callIndex }),
       }));
       await advanceTime(STORAGE_TIMEOUT_MS);
     });
@@ -61,8 +60,12 @@ describe.each([
     SETTINGS_KEY,
     storedValues[SETTINGS_KEY].replace('"version":1', '"version":2'),
   ],
-  ['a brew that is not JSON', BREW_KEY, '{"brew":'],
-  ['a brew of an unknown recipe', BREW_KEY, storedValues[BREW_KEY].replace('cone-', 'siphon-')],
+  ['a brew that is not JSON', ACTIVE_BREW_KEY, '{"brew":'],
+  [
+    'a brew of an unknown recipe',
+    ACTIVE_BREW_KEY,
+    storedValues[ACTIVE_BREW_KEY].replace('cone-', 'siphon-'),
+  ],
 ])('%s', (_name, key, text) => {
   it('opens Home after the value is copied to another key', async () => {
     const { services } = await renderApp({

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStepRange } from '../../domain/brewProgress';
 import { useAnimatedElapsedMs } from '../../hooks/useAnimatedElapsedMs';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStepDisplay } from '../../hooks/useStepDisplay';
 import { joinDetails } from '../../i18n/formatters';
 import type { CurrentBrew } from '../../store/timer/timerSelectors';
@@ -11,7 +12,6 @@ import { SPACING, STEP_COLORS } from '../../theme';
 import { ProgressBar } from '../timer/ProgressBar';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
-import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { HERO_MIN_HEIGHT } from './HeroCard';
 
 export function BrewingHero({ currentBrew }: { currentBrew: CurrentBrew }) {

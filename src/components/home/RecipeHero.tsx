@@ -12,9 +12,8 @@ import { getDefaultParameters, scaleRecipe } from '../../domain/scaling';
 import { getKettleCooling } from '../../domain/schedule';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStartBrew } from '../../hooks/useStartBrew';
-import { describeChange } from '../../i18n/entryText';
+import { describeChange, formatGrindSetting } from '../../i18n/entryText';
 import { type Formatters, joinDetails } from '../../i18n/formatters';
-import { formatGrindSetting } from '../journal/formatGrindSetting';
 import { HeroCard } from './HeroCard';
 import { RatingPrompt } from './RatingPrompt';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BrewEntry } from '../../domain/brewEntry';
-import { findBestEntry } from '../../domain/brewFigures';
+import { findBestEntry } from '../../domain/journalStats';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme';
 import { AppText } from '../ui/AppText';

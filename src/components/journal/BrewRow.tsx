@@ -6,13 +6,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { BrewEntry } from '../../domain/brewEntry';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { getEntryTitle } from '../../i18n/entryText';
+import { formatGrindSetting, getEntryTitle } from '../../i18n/entryText';
 import { formatDuration, joinDetails } from '../../i18n/formatters';
 import { ICON_SIZES, SPACING } from '../../theme';
 import { BrewerArtwork } from '../artwork/BrewerArtwork';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
-import { formatGrindSetting } from './formatGrindSetting';
 import { NotesExcerpt } from './NotesExcerpt';
 import { RatingStars } from './RatingStars';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BrewEntry } from '../../domain/brewEntry';
-import { calculateFigures } from '../../domain/brewFigures';
+import { calculateStats } from '../../domain/journalStats';
 import { useFormatters } from '../../hooks/useFormatters';
 import { StatGrid } from '../ui/StatGrid';
 
@@ -9,7 +9,7 @@ import { StatGrid } from '../ui/StatGrid';
 export function BrewStats({ entries }: { entries: BrewEntry[] }) {
   const { t } = useTranslation();
   const { formatNumber, formatWeight } = useFormatters();
-  const { brewCount, averageRating, totalDoseG } = calculateFigures(entries);
+  const { brewCount, averageRating, totalDoseG } = calculateStats(entries);
   return (
     <StatGrid
       stats={[

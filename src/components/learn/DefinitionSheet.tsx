@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { type GlossaryTermId, RELATED_TERM_IDS } from '../../content/learn/glossary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getGlossaryEntry } from '../../i18n/learnText';
-import { SPACING, TOUCH_TARGET } from '../../theme';
+import { SPACING } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { ChipButton } from '../ui/ChipButton';
 import { Sheet } from '../ui/Sheet';
-import { Touchable } from '../ui/Touchable';
 
 interface DefinitionSheetProps {
   termId: GlossaryTermId;
@@ -35,14 +35,9 @@ export function DefinitionSheet({ termId, onSelectTerm, onClose }: DefinitionShe
           {RELATED_TERM_IDS[termId].map(relatedId => {
             const label = t(`glossary.${relatedId}.term`);
             return (
-              <Touchable
-                key={relatedId}
-                label={label}
-                onPress={() => onSelectTerm(relatedId)}
-                style={styles.chipTarget}
-              >
+              <ChipButton key={relatedId} label={label} onPress={() => onSelectTerm(relatedId)}>
                 <Chip label={label} isFilled={false} />
-              </Touchable>
+              </ChipButton>
             );
           })}
         </View>
@@ -56,5 +51,4 @@ const styles = StyleSheet.create({
   summary: { marginTop: -SPACING.sm },
   relatedTerms: { gap: SPACING.xs, marginTop: SPACING.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  chipTarget: { maxWidth: '100%', minHeight: TOUCH_TARGET, paddingVertical: SPACING.xs },
 });

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { type ColorRole, RADII, SPACING, TOUCH_TARGET, useAppTheme } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 
 interface LinkCardProps {
   title: string;

@@ -30,7 +30,7 @@ export function AppearanceSettings() {
   const systemLanguage = useAppSelector(state =>
     resolveLanguage('system', state.device.locale.languageTags),
   );
-  const [isLanguageSheetOpen, setLanguageSheetOpen] = useState(false);
+  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   return (
     <>
       <SettingsGroup title={t('settings.sections.appearance')}>
@@ -49,7 +49,7 @@ export function AppearanceSettings() {
           icon={Languages}
           label={t('settings.language.title')}
           value={locale === 'system' ? t('settings.language.system') : LANGUAGE_NAMES[locale]}
-          onPress={() => setLanguageSheetOpen(true)}
+          onPress={() => setIsLanguageSheetOpen(true)}
         />
       </SettingsGroup>
       {isLanguageSheetOpen && (
@@ -69,7 +69,7 @@ export function AppearanceSettings() {
           ]}
           selectedValue={locale}
           onSelect={value => dispatch(changeSettings({ locale: value }))}
-          onClose={() => setLanguageSheetOpen(false)}
+          onClose={() => setIsLanguageSheetOpen(false)}
         />
       )}
     </>

@@ -17,7 +17,7 @@ export function BrewingSettings() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { weightUnit, tempUnit, stepSound } = useAppSelector(state => state.settings);
-  const [isSoundSheetOpen, setSoundSheetOpen] = useState(false);
+  const [isSoundSheetOpen, setIsSoundSheetOpen] = useState(false);
 
   function describeUnit(unit: WeightUnit | TempUnit) {
     return { label: t(`settings.units.${unit}`), symbol: t(`common.units.${unit}`) };
@@ -46,10 +46,10 @@ export function BrewingSettings() {
           icon={Volume2}
           label={t('timer.sound.title')}
           value={t(`timer.sound.${stepSound}.name`)}
-          onPress={() => setSoundSheetOpen(true)}
+          onPress={() => setIsSoundSheetOpen(true)}
         />
       </SettingsGroup>
-      {isSoundSheetOpen && <StepSoundSheet onClose={() => setSoundSheetOpen(false)} />}
+      {isSoundSheetOpen && <StepSoundSheet onClose={() => setIsSoundSheetOpen(false)} />}
     </>
   );
 }

@@ -25,10 +25,10 @@ export function DataSettings() {
   const analyticsEnabled = useAppSelector(state => state.settings.analyticsEnabled);
   const activeTask = useAppSelector(state => state.journal.activeTask);
   const taskResult = useAppSelector(state => state.journal.taskResult);
-  const [isDeleteSheetOpen, setDeleteSheetOpen] = useState(false);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   function closeSheet() {
-    setDeleteSheetOpen(false);
+    setIsDeleteSheetOpen(false);
     dispatch(setTaskResult(null));
   }
 
@@ -59,7 +59,7 @@ export function DataSettings() {
           label={t('settings.deleteAll.title')}
           isDestructive
           isBusy={activeTask === 'deleteAll'}
-          onPress={() => setDeleteSheetOpen(true)}
+          onPress={() => setIsDeleteSheetOpen(true)}
         />
       </SettingsGroup>
       {isDeleteSheetOpen && <DeleteAllSheet onClose={closeSheet} />}

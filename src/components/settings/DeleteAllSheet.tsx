@@ -23,13 +23,13 @@ export function DeleteAllSheet({ onClose }: { onClose(): void }) {
   const isDeleting = useAppSelector(state => state.journal.activeTask === 'deleteAll');
   const result = useAppSelector(state => state.journal.taskResult);
   const [step, setStep] = useState<'first' | 'final'>('first');
-  const [isFinalStepEnabled, setFinalStepEnabled] = useState(false);
+  const [isFinalStepEnabled, setIsFinalStepEnabled] = useState(false);
 
   useEffect(() => {
     if (step === 'first') {
       return;
     }
-    const timeoutId = setTimeout(() => setFinalStepEnabled(true), FINAL_STEP_DELAY_MS);
+    const timeoutId = setTimeout(() => setIsFinalStepEnabled(true), FINAL_STEP_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [step]);
 

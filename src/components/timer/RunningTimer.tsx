@@ -15,7 +15,7 @@ import { StepInstruction } from './StepInstruction';
 import { TimerControls } from './TimerControls';
 import { TimerHeader } from './TimerHeader';
 
-/** Brew Timer while the brew is counting in, running or paused. */
+/** Brew Timer while the brew is in progress, and behind the prompt that follows Stop. */
 export function RunningTimer({
   currentBrew,
   onStop,

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 const MIN_REGULAR_HEIGHT = 720;
 

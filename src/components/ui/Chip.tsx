@@ -11,7 +11,7 @@ interface ChipProps {
   icon?: LucideIcon;
 }
 
-/** The look of a tag. Wrap it in `Touchable` to make it a control. */
+/** The look of a tag. Wrap it in `ChipButton` to make it a control. */
 export function Chip({ label, isFilled, icon }: ChipProps) {
   const styles = useThemedStyles(buildStyles);
   const color = isFilled ? 'onPrimaryContainer' : 'onSurface';

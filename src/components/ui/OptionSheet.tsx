@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Sheet, type SheetProps } from './Sheet';
 import { Touchable } from './Touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

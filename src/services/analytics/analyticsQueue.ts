@@ -17,7 +17,7 @@ const storedQueueSchema = v.object({
 });
 
 /** Every method returns at once and never throws. */
-export interface Analytics {
+interface Analytics {
   trackEvent(event: AnalyticsEvent): void;
   /** Queues the events that an earlier launch left in storage. */
   loadQueue(): void;

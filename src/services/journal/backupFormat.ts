@@ -25,7 +25,7 @@ export type BackupRefusal =
   /** `entryNumber` counts from 1. `field` is the property's name in the file. */
   | { cause: 'invalidEntry'; entryNumber: number; field: string };
 
-export type ParsedBackup = { entries: BrewEntry[] } | BackupRefusal;
+type ParsedBackup = { entries: BrewEntry[] } | BackupRefusal;
 
 export function getBackupFileName(nowMs: number): string {
   return `${FORMAT_NAME}-${toLocalDate(nowMs)}.json`;

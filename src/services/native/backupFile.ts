@@ -30,7 +30,7 @@ function discardExport(): Promise<void> {
   });
 }
 
-async function shareFile(fileName: string, text: string): Promise<'shared' | 'cancelled'> {
+async function shareFile(fileName: string, text: string): Promise<'shared' | 'canceled'> {
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
   await deleteExportDirectory();
   await FileSystem.mkdir(EXPORT_DIRECTORY);
@@ -45,7 +45,7 @@ async function shareFile(fileName: string, text: string): Promise<'shared' | 'ca
     await discardExport();
   }
   // On Android, `success` can also be false when the receiving app sets no activity result.
-  return success ? 'shared' : 'cancelled';
+  return success ? 'shared' : 'canceled';
 }
 
 function toPickedFile({ uri, size }: DocumentPickerResponse): PickedFile {

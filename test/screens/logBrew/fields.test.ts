@@ -1,9 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createEntry } from '../../fixtures/entries';
+import { IMPERIAL_UNITS } from '../../fixtures/localization';
 import {
   getField,
-  IMPERIAL_UNITS,
   openBackfillForm,
   openEditForm,
   openTimedForm,

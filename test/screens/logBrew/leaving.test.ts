@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { DONE_VIEW_DURATION_MS } from '../../../src/screens/BrewTimerScreen';
 import { createBrewAt, getHeading } from '../../brewActions';
 import { createEntry } from '../../fixtures/entries';
 import { listStoredEntries } from '../../fixtures/storedValues';
 import {
   createFinishedBrew,
-  DONE_VIEW_DURATION_MS,
   getField,
   openBackfillForm,
   openEditForm,

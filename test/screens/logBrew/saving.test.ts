@@ -5,6 +5,7 @@ import { version as getUuidVersion } from 'uuid';
 import { STORAGE_TIMEOUT_MS } from '../../../src/services/asyncCalls';
 import { ENTRY_KEY_PREFIX } from '../../../src/services/storageFormat';
 import type { FakeServices } from '../../fakes/fakeServices';
+import { hangForever } from '../../fakes/faults';
 import {
   openBackfillForm,
   openTimedForm,
@@ -53,7 +54,7 @@ describe('Save', () => {
 
   it('is busy while the write is pending', async () => {
     const { services } = await openTimedForm();
-    services.storage.setItem.mockReturnValueOnce(new Promise(() => {}));
+    services.storage.setItem.mockImplementationOnce(hangForever);
 
     await press('Save');
 
@@ -71,7 +72,7 @@ describe('Save', () => {
   it('reuses the id on a retry after a timeout', async () => {
     const { services } = await openBackfillForm();
     await typeRequiredFigures();
-    services.storage.setItem.mockReturnValueOnce(new Promise(() => {}));
+    services.storage.setItem.mockImplementationOnce(hangForever);
     await press('Save');
     await advanceTime(STORAGE_TIMEOUT_MS);
 

@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { DRAINING_WINDOW_MS } from '../../../src/domain/drawdown';
+import { DONE_VIEW_DURATION_MS } from '../../../src/screens/BrewTimerScreen';
 import { createBrewAt } from '../../brewActions';
 import { createRunningBrew } from '../../fixtures/brews';
 import { createEntry } from '../../fixtures/entries';
-import {
-  createFinishedBrew,
-  DONE_VIEW_DURATION_MS,
-  getField,
-  openTimedForm,
-  saveForm,
-} from '../../logBrewActions';
+import { createFinishedBrew, getField, openTimedForm, saveForm } from '../../logBrewActions';
 import { advanceTime, press, renderApp } from '../../renderApp';
 
 const DRAINING_PROMPT = 'Still draining? Tap when it ends';

@@ -58,7 +58,7 @@ describe('sharing a backup', () => {
   it('reports a dismissed share sheet', async () => {
     jest.mocked(Share.open).mockResolvedValueOnce({ success: false, message: '' });
 
-    expect(await backupFile.shareFile('journal.json', '{}')).toBe('cancelled');
+    expect(await backupFile.shareFile('journal.json', '{}')).toBe('canceled');
   });
 
   it('leaves no copy on iOS', async () => {

@@ -1,6 +1,6 @@
 import type { BrewTimeline } from '../../../src/domain/brewTimeline';
 
-export const BREW_START_MS = Date.UTC(2026, 0, 24, 7, 42);
+const BREW_START_MS = Date.UTC(2026, 0, 24, 7, 42);
 
 const STEP_RANGES_SEC = [
   [0, 45],

@@ -8,7 +8,8 @@ import { createBrewAt } from '../../brewActions';
 import { FAULTS, injectFault, LATE_DELAY_MS } from '../../fakes/faults';
 import { createBackupText, createNumberedEntries, editNotes } from '../../fixtures/backups';
 import { LAUNCH_TIME_MS } from '../../fixtures/clock';
-import { advanceTime, launchJournal } from './launchJournal';
+import { launchJournal } from '../launchJournal';
+import { advanceTime } from '../launchStore';
 
 const [newEntry, ...twoBatchEntries] = createNumberedEntries(503);
 const [firstEntry, secondEntry, ...otherEntries] = twoBatchEntries;
@@ -45,7 +46,7 @@ async function forEachFaultyCall(thunk, initialEntries, faultName, checkRun) {
     const { storage, backupFile } = app.services;
     app.pickedFile.readText.mockResolvedValue(backupText);
     const methods = Object.values({ ...storage, ...backupFile, ...app.pickedFile });
-    const fault = injectFault(methods.filter(jest.isMockFunction), faultName, callIndex);
+    const fault = injectFault(methods.filter(jest.isMockFunction), faultName, { callIndex });
     const outcome = await app.startThunk(thunk);
     if (!fault.wasTriggered()) {
       expect(callIndex).toBeGreaterThan(0);

@@ -2,8 +2,10 @@ import { ENTRY_KEY_PREFIX } from '../../../src/services/storageFormat';
 import { backUpJournal, deleteAllEntries } from '../../../src/store/journal/journalTaskThunks';
 import { deleteEntry, saveEntry } from '../../../src/store/journal/journalThunks';
 import { createBrewAt } from '../../brewActions';
+import { injectFault } from '../../fakes/faults';
 import { createNumberedEntries, editNotes, UNREADABLE_ENTRY_KEY } from '../../fixtures/backups';
-import { advanceTime, launchJournal } from './launchJournal';
+import { launchJournal } from '../launchJournal';
+import { advanceTime } from '../launchStore';
 
 const SLOW_READ_MS = 2000;
 const [entryA, entryB] = createNumberedEntries(2);
@@ -11,10 +13,7 @@ const newerEntryA = editNotes(entryA, 'Newer');
 
 /** The next batch is read at once, but its values arrive after `SLOW_READ_MS`. */
 function delayNextBatch({ storage }) {
-  const getMany = storage.getMany.getMockImplementation();
-  storage.getMany.mockImplementationOnce(keys =>
-    getMany(keys).finally(() => new Promise(resolve => setTimeout(resolve, SLOW_READ_MS))),
-  );
+  injectFault([storage.getMany], 'answers late', { delayMs: SLOW_READ_MS });
 }
 
 describe('restore', () => {

@@ -5,7 +5,8 @@ import { deleteAllEntries, restoreJournal } from '../../../src/store/journal/jou
 import { deleteEntry, loadJournal, saveEntry } from '../../../src/store/journal/journalThunks';
 import { FAULTS, injectFault, LATE_DELAY_MS } from '../../fakes/faults';
 import { createBackupText, createNumberedEntries, editNotes } from '../../fixtures/backups';
-import { advanceTime, launchJournal } from './launchJournal';
+import { launchJournal } from '../launchJournal';
+import { advanceTime } from '../launchStore';
 
 const entries = createNumberedEntries(3);
 const [entry] = entries;
@@ -71,7 +72,7 @@ async function runStep(app, { operationName, target, faultName, callIndex }) {
   }[operationName];
   app.pickedFile.readText.mockResolvedValue(createBackupText([newVersion]));
   const methods = Object.values(app.services.storage).filter(jest.isMockFunction);
-  const { removeFault } = injectFault(methods, faultName, callIndex);
+  const { removeFault } = injectFault(methods, faultName, { callIndex });
   const outcome = await app.startThunk(thunk);
   removeFault();
   await advanceTime(2 * STORAGE_TIMEOUT_MS);

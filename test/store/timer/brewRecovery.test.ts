@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createBrewAt, getHeading, openRecipe } from '../../brewActions';
+import { hangForever } from '../../fakes/faults';
+import { HOUR_MS } from '../../fixtures/clock';
 import { createEntry } from '../../fixtures/entries';
 import { press, renderApp, typeText } from '../../renderApp';
-
-const HOUR_MS = 3_600_000;
 
 it('returns to the right step and dose after a kill', async () => {
   const { relaunchApp } = await renderApp();
@@ -95,7 +95,7 @@ it('drops a snapshot whose entry is already stored', async () => {
 
 it('keeps the brew running when the snapshot write hangs', async () => {
   const { services } = await renderApp({ brew: createBrewAt(5) });
-  services.storage.setItem.mockReturnValue(new Promise(() => {}));
+  services.storage.setItem.mockImplementation(hangForever);
 
   await press('Skip');
 

@@ -6,13 +6,14 @@ import {
   stopActiveBrew,
 } from '../../../src/store/timer/brewThunks';
 import { SERVICE_TIMEOUT_MS } from '../../../src/store/timer/timelineQueue';
+import { injectFault } from '../../fakes/faults';
 import { normalizeSpaces } from '../../fixtures/localization';
-import { advanceTime, delayNextCall, launchTimer } from './launchTimer';
+import { advanceTime, launchStore } from '../launchStore';
 
 /** Its steps start at 0, 10, 30, 60 and 80 s, and it ends at 85 s. */
 const RECIPE_ID = 'folding-kurasu-early-cut';
 
-let timer: Awaited<ReturnType<typeof launchTimer>>;
+let timer: Awaited<ReturnType<typeof launchStore>>;
 
 function getLockScreen() {
   return {
@@ -24,7 +25,7 @@ function getLockScreen() {
 const EMPTY_LOCK_SCREEN = { alerts: [], activity: null };
 
 beforeEach(async () => {
-  timer = await launchTimer();
+  timer = await launchStore();
   await timer.startBrew(RECIPE_ID);
 });
 
@@ -153,8 +154,8 @@ it('clears an orphaned Lock Screen at launch', async () => {
 it.each([SERVICE_TIMEOUT_MS / 2, SERVICE_TIMEOUT_MS * 3])(
   'clears the Lock Screen after a stop during calls that take %d ms',
   async delayMs => {
-    delayNextCall(timer.services.stepAlerts.scheduleAlerts, delayMs);
-    delayNextCall(timer.services.liveActivity.syncActivity, delayMs);
+    injectFault([timer.services.stepAlerts.scheduleAlerts], 'takes effect late', { delayMs });
+    injectFault([timer.services.liveActivity.syncActivity], 'takes effect late', { delayMs });
     await timer.dispatch(skipActiveStep());
 
     await timer.dispatch(stopActiveBrew());

@@ -4,18 +4,18 @@ import {
   resumeActiveBrew,
   skipActiveStep,
 } from '../../../src/store/timer/brewThunks';
-import { advanceTime, launchTimer } from './launchTimer';
+import { advanceTime, launchStore } from '../launchStore';
 
 const BREW_DURATION_MS = 185_000;
 
-let timer: Awaited<ReturnType<typeof launchTimer>>;
+let timer: Awaited<ReturnType<typeof launchStore>>;
 
 function listChimes() {
   return timer.services.stepFeedback.playChime.mock.calls.flat();
 }
 
 beforeEach(async () => {
-  timer = await launchTimer();
+  timer = await launchStore();
   await timer.startBrew();
 });
 

@@ -9,7 +9,8 @@ import {
   stopActiveBrew,
 } from '../../../src/store/timer/brewThunks';
 import { selectCurrentBrew } from '../../../src/store/timer/timerSelectors';
-import { advanceTime, delayNextCall, launchTimer } from './launchTimer';
+import { injectFault } from '../../fakes/faults';
+import { advanceTime, launchStore } from '../launchStore';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 200 };
 
@@ -22,11 +23,8 @@ const COMMANDS = {
   relaunch: (timer, durationMs) => timer.relaunchApp(durationMs),
 };
 
-const FAULTS = {
-  reject: method => method.mockRejectedValueOnce(new Error('Service unavailable')),
-  hang: method => method.mockReturnValueOnce(new Promise(() => {})),
-  settleLate: method => delayNextCall(method, 10_000),
-};
+const FAULT_NAMES = ['rejects', 'hangs', 'takes effect late'];
+const FAULT_DELAY_MS = 10_000;
 
 const SERVICE_METHODS = [
   ['stepAlerts', 'scheduleAlerts'],
@@ -123,7 +121,7 @@ it.each([
   async ({ getActual, getExpected }) => {
     await fc.assert(
       fc.asyncProperty(recipeArbitrary, commandsArbitrary, async (recipe, commands) => {
-        const timer = await launchTimer();
+        const timer = await launchStore();
 
         await runCommands(timer, recipe, commands, model =>
           expect(getActual(timer)).toEqual(getExpected(model)),
@@ -141,7 +139,7 @@ it('gives no negative time when the clock is set back between any commands', asy
       commandsArbitrary,
       fc.nat(120_000),
       async (recipe, commands, offsetMs) => {
-        const timer = await launchTimer();
+        const timer = await launchStore();
 
         await runCommands(timer, recipe, commands, () => {
           jest.setSystemTime(Date.now() - offsetMs);
@@ -160,7 +158,7 @@ it('gives no negative time when the clock is set back between any commands', asy
 describe.each(SERVICE_METHODS)('a fault in %s.%s', (serviceName, methodName) => {
   function assertWithFault(checkTimer) {
     const faultArbitrary = fc.record({
-      name: fc.constantFrom(...Object.keys(FAULTS)),
+      name: fc.constantFrom(...FAULT_NAMES),
       commandIndex: fc.nat(5),
     });
     const property = fc.asyncProperty(
@@ -169,12 +167,13 @@ describe.each(SERVICE_METHODS)('a fault in %s.%s', (serviceName, methodName) => 
       faultArbitrary,
       async (recipe, commands, fault) => {
         fc.pre(fault.commandIndex < commands.length);
-        const timer = await launchTimer();
+        const timer = await launchStore();
         let expectedStep;
         await runCommands(timer, recipe, commands, (model, commandIndex) => {
           expectedStep = model.getStep();
           if (commandIndex === fault.commandIndex) {
-            FAULTS[fault.name](timer.services[serviceName][methodName]);
+            const method = timer.services[serviceName][methodName];
+            injectFault([method], fault.name, { delayMs: FAULT_DELAY_MS });
           }
         });
         await checkTimer(timer, expectedStep);
@@ -192,7 +191,7 @@ describe.each(SERVICE_METHODS)('a fault in %s.%s', (serviceName, methodName) => 
   it('leaves no alert or activity after a stop', async () => {
     await assertWithFault(async timer => {
       await timer.dispatch(stopActiveBrew());
-      await advanceTime(10_000);
+      await advanceTime(FAULT_DELAY_MS);
 
       expect(timer.listAlertDelaysMs()).toEqual([]);
       expect(timer.services.liveActivity.timeline).toBeNull();

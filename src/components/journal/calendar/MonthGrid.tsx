@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countBrewsByDate } from '../../../domain/brewFigures';
 import { getMonth, listMonthWeeks } from '../../../domain/calendar';
+import { countBrewsByDate } from '../../../domain/journalStats';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { useFirstWeekday } from '../../../hooks/useFirstWeekday';
 import { selectMonthEntries } from '../../../store/journal/journalSelectors';

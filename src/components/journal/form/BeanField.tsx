@@ -9,7 +9,7 @@ import { useBrewFormContext, USER_EDIT } from '../../../hooks/useBrewForm';
 import { useDeferredEntries } from '../../../hooks/useDeferredEntries';
 import { SCREEN_MARGIN, SPACING } from '../../../theme';
 import { Chip } from '../../ui/Chip';
-import { ChipButton } from './ChipButton';
+import { ChipButton } from '../../ui/ChipButton';
 import { FreeTextField } from './FreeTextField';
 
 /** Offers the journal's beans from the start of an edit until the user picks one or confirms. */

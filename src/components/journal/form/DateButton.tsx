@@ -8,7 +8,7 @@ import { useToday } from '../../../hooks/useToday';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppTheme } from '../../../theme';
 import { Chip } from '../../ui/Chip';
-import { ChipButton } from './ChipButton';
+import { ChipButton } from '../../ui/ChipButton';
 
 interface DateButtonProps {
   date: string;

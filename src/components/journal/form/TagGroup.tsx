@@ -9,8 +9,8 @@ import { getTagLabel } from '../../../i18n/entryText';
 import { type AppTheme, RADII, SPACING, useThemedStyles } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Chip } from '../../ui/Chip';
+import { ChipButton } from '../../ui/ChipButton';
 import { Icon } from '../../ui/Icon';
-import { ChipButton } from './ChipButton';
 
 const BADGE_ICON_SIZE = 12;
 

@@ -9,7 +9,7 @@ import type { TimelineLabels } from '../../../domain/brewTimeline';
 import { getChimeResourceName } from '../chimeFiles';
 
 type ChannelNames = TimelineLabels['channelNames'];
-export type ChannelKind = keyof ChannelNames;
+type ChannelKind = keyof ChannelNames;
 
 const CHANNEL_KINDS: ChannelKind[] = ['pour', 'stop', 'done', 'silent'];
 

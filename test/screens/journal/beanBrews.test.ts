@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import type { BrewEntry } from '../../src/domain/brewEntry';
-import { getHeading } from '../brewActions';
-import { createEntry } from '../fixtures/entries';
-import { listBrewRowLabels, openBrewRow, renderEntry } from '../journalActions';
-import { press } from '../renderApp';
+import type { BrewEntry } from '../../../src/domain/brewEntry';
+import { getHeading } from '../../brewActions';
+import { createEntry } from '../../fixtures/entries';
+import { listBrewRowLabels, openBrewRow, renderEntry } from '../../journalActions';
+import { press } from '../../renderApp';
 
 /** Opens the list from today's four-star brew of "Huila washed". */
 async function renderBeanBrews(olderEntries: BrewEntry[] = []) {

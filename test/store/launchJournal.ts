@@ -1,10 +1,8 @@
-import { restoreJournal } from '../../../src/store/journal/journalTaskThunks';
-import type { FakeServices } from '../../fakes/fakeServices';
-import { createBackupText, createPickedFile, sortById } from '../../fixtures/backups';
-import { buildStoredValues, listStoredEntries, type StoredData } from '../../fixtures/storedValues';
-import { advanceTime, launchTimer } from '../timer/launchTimer';
-
-export { advanceTime };
+import { restoreJournal } from '../../src/store/journal/journalTaskThunks';
+import type { FakeServices } from '../fakes/fakeServices';
+import { createBackupText, createPickedFile, sortById } from '../fixtures/backups';
+import { buildStoredValues, listStoredEntries, type StoredData } from '../fixtures/storedValues';
+import { advanceTime, launchStore } from './launchStore';
 
 /** Runs the store on `storedData` without any screen. Lists of entries are sorted by id. */
 export async function launchJournal(
@@ -12,7 +10,7 @@ export async function launchJournal(
   configureServices?: (services: FakeServices) => void,
 ) {
   const pickedFile = createPickedFile('');
-  const app = await launchTimer(services => {
+  const app = await launchStore(services => {
     for (const [key, value] of Object.entries(buildStoredValues(storedData))) {
       services.storage.values.set(key, value);
     }

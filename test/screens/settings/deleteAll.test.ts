@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { STORAGE_TIMEOUT_MS } from '../../src/services/asyncCalls';
-import { getHeading } from '../brewActions';
-import { injectFault } from '../fakes/faults';
-import { createNumberedEntries, UNREADABLE_ENTRY_KEY } from '../fixtures/backups';
-import { listStoredEntries } from '../fixtures/storedValues';
-import { advanceTime, press } from '../renderApp';
-import { confirmDeleteAll, renderSettings } from '../settingsActions';
+import { STORAGE_TIMEOUT_MS } from '../../../src/services/asyncCalls';
+import { getHeading } from '../../brewActions';
+import { injectFault } from '../../fakes/faults';
+import { createNumberedEntries, UNREADABLE_ENTRY_KEY } from '../../fixtures/backups';
+import { listStoredEntries } from '../../fixtures/storedValues';
+import { advanceTime, press } from '../../renderApp';
+import { confirmDeleteAll, renderSettings } from '../../settingsActions';
 
 const entries = createNumberedEntries(3);
 

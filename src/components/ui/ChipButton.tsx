@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING, TOUCH_TARGET } from '../../../theme';
-import { Touchable } from '../../ui/Touchable';
+import { SPACING, TOUCH_TARGET } from '../../theme';
+import { Touchable } from './Touchable';
 
 /** Gives the `Chip` inside it a full-size touch target. */
 export function ChipButton(props: Omit<ComponentProps<typeof Touchable>, 'style'>) {

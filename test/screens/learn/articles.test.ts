@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { ARTICLE_IDS, type ArticleId, getArticleSectionId } from '../../src/content/learn/articles';
-import type { Settings } from '../../src/domain/settings';
-import { createLocalization } from '../fixtures/localization';
-import { press, renderApp } from '../renderApp';
-
-const IMPERIAL_UNITS = { weightUnit: 'oz', tempUnit: 'F' } as const;
+import {
+  ARTICLE_IDS,
+  type ArticleId,
+  getArticleSectionId,
+} from '../../../src/content/learn/articles';
+import type { Settings } from '../../../src/domain/settings';
+import { createLocalization, IMPERIAL_UNITS } from '../../fixtures/localization';
+import { press, renderApp } from '../../renderApp';
 
 const { t } = createLocalization();
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { generateJournal } from '../../dev/sampleJournal';
-import { ENTRY_KEY_PREFIX } from '../../src/services/storageFormat';
-import { getHeading } from '../brewActions';
-import type { FakeServices } from '../fakes/fakeServices';
-import { TODAY } from '../fixtures/clock';
-import { createEntry } from '../fixtures/entries';
-import { listStoredEntries } from '../fixtures/storedValues';
-import { listBrewRowLabels, logManualBrew, renderJournal } from '../journalActions';
-import { advanceTime, press } from '../renderApp';
+import { generateJournal } from '../../../dev/sampleJournal';
+import { ENTRY_KEY_PREFIX } from '../../../src/services/storageFormat';
+import { getHeading } from '../../brewActions';
+import type { FakeServices } from '../../fakes/fakeServices';
+import { TODAY } from '../../fixtures/clock';
+import { createEntry } from '../../fixtures/entries';
+import { listStoredEntries } from '../../fixtures/storedValues';
+import { listBrewRowLabels, logManualBrew, renderJournal } from '../../journalActions';
+import { advanceTime, press } from '../../renderApp';
 
 describe('while the journal is loading', () => {
   const READ_DELAY_MS = 1000;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { getHeading } from '../brewActions';
-import { createEntry } from '../fixtures/entries';
-import { listStoredEntries } from '../fixtures/storedValues';
+import { getHeading } from '../../brewActions';
+import { createEntry } from '../../fixtures/entries';
+import { listStoredEntries } from '../../fixtures/storedValues';
 import {
   getDayCell,
   getShadeLevel,
@@ -11,8 +11,8 @@ import {
   openBrewRow,
   renderJournal,
   selectDay,
-} from '../journalActions';
-import { press, typeText } from '../renderApp';
+} from '../../journalActions';
+import { press, typeText } from '../../renderApp';
 
 describe('month figures', () => {
   const entries = [

@@ -1,4 +1,4 @@
-import { calculateFigures, findBestEntry } from '../../src/domain/brewFigures';
+import { calculateStats, findBestEntry } from '../../src/domain/journalStats';
 import { createEntry } from '../fixtures/entries';
 
 function createRatedEntries(ratings: (number | null)[]) {
@@ -6,11 +6,11 @@ function createRatedEntries(ratings: (number | null)[]) {
 }
 
 it('averages only the rated entries', () => {
-  expect(calculateFigures(createRatedEntries([2, null, 5])).averageRating).toBe(3.5);
+  expect(calculateStats(createRatedEntries([2, null, 5])).averageRating).toBe(3.5);
 });
 
 it('has no average where nothing is rated', () => {
-  expect(calculateFigures(createRatedEntries([null])).averageRating).toBeNull();
+  expect(calculateStats(createRatedEntries([null])).averageRating).toBeNull();
 });
 
 it('picks the first of the highest-rated entries as the best', () => {

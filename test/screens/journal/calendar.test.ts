@@ -2,10 +2,10 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getHeading } from '../brewActions';
-import { createEntry } from '../fixtures/entries';
-import { getDayCell, getShadeLevel, renderJournal } from '../journalActions';
-import { advanceTime, press } from '../renderApp';
+import { getHeading } from '../../brewActions';
+import { createEntry } from '../../fixtures/entries';
+import { getDayCell, getShadeLevel, renderJournal } from '../../journalActions';
+import { advanceTime, press } from '../../renderApp';
 
 describe('heatmap', () => {
   it.each([

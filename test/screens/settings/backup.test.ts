@@ -1,21 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
-import { STORAGE_TIMEOUT_MS } from '../../src/services/asyncCalls';
-import { FILE_READ_TIMEOUT_MS } from '../../src/services/journal/backupFormat';
-import { DIALOG_OPEN_TIMEOUT_MS } from '../../src/store/journal/journalTaskThunks';
-import { getHeading } from '../brewActions';
-import { hangForever, injectFault } from '../fakes/faults';
+import { STORAGE_TIMEOUT_MS } from '../../../src/services/asyncCalls';
+import { FILE_READ_TIMEOUT_MS } from '../../../src/services/journal/backupFormat';
+import { DIALOG_OPEN_TIMEOUT_MS } from '../../../src/store/journal/journalTaskThunks';
+import { getHeading } from '../../brewActions';
+import { hangForever, injectFault } from '../../fakes/faults';
 import {
   createBackupText,
   createNumberedEntries,
   editNotes,
   sortById,
   UNREADABLE_ENTRY_KEY,
-} from '../fixtures/backups';
-import { createEntry } from '../fixtures/entries';
-import { listStoredEntries } from '../fixtures/storedValues';
-import { advanceTime, press } from '../renderApp';
-import { confirmDeleteAll, exportBackup, importBackup, renderSettings } from '../settingsActions';
+} from '../../fixtures/backups';
+import { createEntry } from '../../fixtures/entries';
+import { listStoredEntries } from '../../fixtures/storedValues';
+import { advanceTime, press } from '../../renderApp';
+import {
+  confirmDeleteAll,
+  exportBackup,
+  importBackup,
+  renderSettings,
+} from '../../settingsActions';
 
 const [entryA, entryB, entryC] = createNumberedEntries(3);
 
@@ -70,7 +75,7 @@ describe('Back up journal', () => {
 });
 
 describe.each([
-  ['Back up journal', 'shareFile', 'cancelled'],
+  ['Back up journal', 'shareFile', 'canceled'],
   ['Restore from backup', 'pickFile', null],
 ])('the system dialog of "%s"', (rowName, methodName, cancelResult) => {
   let openDialog;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { shareUrl, supportEmail } from '../../app.json';
-import { getHeading } from '../brewActions';
-import { press } from '../renderApp';
-import { renderSettings } from '../settingsActions';
+import { shareUrl, supportEmail } from '../../../app.json';
+import { getHeading } from '../../brewActions';
+import { press } from '../../renderApp';
+import { renderSettings } from '../../settingsActions';
 
 it('shows the app version', async () => {
   await renderSettings();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getHeading } from '../brewActions';
-import { createEntry } from '../fixtures/entries';
-import { listBrewRowLabels, openBrewRow, renderJournal } from '../journalActions';
-import { advanceTime, press, typeText } from '../renderApp';
+import { getHeading } from '../../brewActions';
+import { createEntry } from '../../fixtures/entries';
+import { listBrewRowLabels, openBrewRow, renderJournal } from '../../journalActions';
+import { advanceTime, press, typeText } from '../../renderApp';
 
 const ENTRIES = [
   createEntry({ date: '2025-06-01', beanName: 'Tarrazú honey', notes: 'Crème brûlée' }),

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Language, Settings } from '../../src/domain/settings';
-import { createLocalization } from '../fixtures/localization';
-import { press, renderApp, typeText } from '../renderApp';
+import type { Language, Settings } from '../../../src/domain/settings';
+import { createLocalization } from '../../fixtures/localization';
+import { press, renderApp, typeText } from '../../renderApp';
 
 async function openGlossary(language: Language = 'en', settings: Partial<Settings> = {}) {
   const { t } = createLocalization(language);

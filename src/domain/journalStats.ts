@@ -1,6 +1,6 @@
 import type { BrewEntry } from './brewEntry';
 
-export interface BrewFigures {
+interface JournalStats {
   brewCount: number;
   /** The mean over the rated entries, or null where none is rated. */
   averageRating: number | null;
@@ -15,7 +15,7 @@ function listRatings(entries: BrewEntry[]): number[] {
   return entries.map(entry => entry.rating).filter(rating => rating !== null);
 }
 
-export function calculateFigures(entries: BrewEntry[]): BrewFigures {
+export function calculateStats(entries: BrewEntry[]): JournalStats {
   const ratings = listRatings(entries);
   return {
     brewCount: entries.length,

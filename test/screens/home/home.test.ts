@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBrewAt, getHeading } from '../brewActions';
-import { createEntry } from '../fixtures/entries';
-import { createFinishedBrew } from '../logBrewActions';
-import { advanceTime, press, renderApp } from '../renderApp';
+import { createBrewAt, getHeading } from '../../brewActions';
+import { hangForever } from '../../fakes/faults';
+import { createEntry } from '../../fixtures/entries';
+import { createFinishedBrew } from '../../logBrewActions';
+import { advanceTime, press, renderApp } from '../../renderApp';
 
 it.each([
   { hour: 7, greeting: 'Good morning' },
@@ -43,7 +44,7 @@ it("lists a brewer's recipes with their style, author and figures", async () => 
 
 it('is usable while the journal is loading', async () => {
   await renderApp({
-    configureServices: ({ storage }) => storage.getAllKeys.mockReturnValue(new Promise(() => {})),
+    configureServices: ({ storage }) => storage.getAllKeys.mockImplementation(hangForever),
   });
 
   await press(/^Wave dripper,/);

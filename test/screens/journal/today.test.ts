@@ -1,10 +1,11 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
 import { screen } from '@testing-library/react-native';
 
-import { getHeading } from '../brewActions';
-import { createEntry } from '../fixtures/entries';
-import { listStoredEntries } from '../fixtures/storedValues';
-import { EAST_TIME_ZONE, WEST_TIME_ZONE } from '../fixtures/timeZones';
+import { getHeading } from '../../brewActions';
+import { HOUR_MS } from '../../fixtures/clock';
+import { createEntry } from '../../fixtures/entries';
+import { listStoredEntries } from '../../fixtures/storedValues';
+import { EAST_TIME_ZONE, WEST_TIME_ZONE } from '../../fixtures/timeZones';
 import {
   getDayCell,
   getShadeLevel,
@@ -12,10 +13,8 @@ import {
   logManualBrew,
   renderJournal,
   selectDay,
-} from '../journalActions';
-import { advanceTime, press } from '../renderApp';
-
-const HOUR_MS = 3_600_000;
+} from '../../journalActions';
+import { advanceTime, press } from '../../renderApp';
 
 describe.each([WEST_TIME_ZONE, EAST_TIME_ZONE])('one second before midnight in %s', timeZone => {
   function renderBeforeMidnight(date: string) {

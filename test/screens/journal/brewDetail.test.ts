@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { STORAGE_TIMEOUT_MS } from '../../src/services/asyncCalls';
-import { getHeading } from '../brewActions';
-import { createEntry } from '../fixtures/entries';
-import { listStoredEntries } from '../fixtures/storedValues';
-import { listBrewRowLabels, openBrewRow, renderEntry, renderJournal } from '../journalActions';
-import { advanceTime, press } from '../renderApp';
+import { DONE_VIEW_DURATION_MS } from '../../../src/screens/BrewTimerScreen';
+import { STORAGE_TIMEOUT_MS } from '../../../src/services/asyncCalls';
+import { getHeading } from '../../brewActions';
+import { hangForever } from '../../fakes/faults';
+import { createEntry } from '../../fixtures/entries';
+import { listStoredEntries } from '../../fixtures/storedValues';
+import { listBrewRowLabels, openBrewRow, renderEntry, renderJournal } from '../../journalActions';
+import { advanceTime, press } from '../../renderApp';
 
 describe('fields', () => {
   it('shows every parameter', async () => {
@@ -109,7 +111,7 @@ describe('Brew again', () => {
     await press('Brew again');
     await press('Start brew');
     await suspendApp(200_000);
-    await advanceTime(2000);
+    await advanceTime(DONE_VIEW_DURATION_MS);
 
     await press('Save');
 
@@ -174,7 +176,7 @@ describe('deletion', () => {
   it('shows an error when storage hangs', async () => {
     const { services } = await renderEntry();
     await press('Delete brew');
-    services.storage.removeItem.mockReturnValueOnce(new Promise(() => {}));
+    services.storage.removeItem.mockImplementationOnce(hangForever);
 
     await press('Delete');
     await advanceTime(STORAGE_TIMEOUT_MS);

@@ -1,14 +1,14 @@
-import { getRecipe, type RecipeId } from '../../../src/content/recipes';
-import { getDefaultParameters } from '../../../src/domain/scaling';
-import { startApp } from '../../../src/store/startApp';
-import { startNewBrew } from '../../../src/store/timer/brewThunks';
-import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
-import { LAUNCH_TIME_MS } from '../../fixtures/clock';
+import { getRecipe, type RecipeId } from '../../src/content/recipes';
+import { getDefaultParameters } from '../../src/domain/scaling';
+import { startApp } from '../../src/store/startApp';
+import { startNewBrew } from '../../src/store/timer/brewThunks';
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { LAUNCH_TIME_MS } from '../fixtures/clock';
 
 export const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** Runs the store and its side effects without any screen, which makes whole brews fast to test. */
-export async function launchTimer(configureServices?: (services: FakeServices) => void) {
+export async function launchStore(configureServices?: (services: FakeServices) => void) {
   jest.useFakeTimers({ now: LAUNCH_TIME_MS });
   const services = createFakeServices();
   configureServices?.(services);
@@ -48,13 +48,4 @@ export async function launchTimer(configureServices?: (services: FakeServices) =
       await advanceTime(0);
     },
   };
-}
-
-/** Makes the next call of `method` take effect and settle only after `delayMs`. */
-export function delayNextCall(method: jest.Mock, delayMs: number) {
-  const implementation = method.getMockImplementation();
-  method.mockImplementationOnce(async (...parameters) => {
-    await new Promise(resolve => setTimeout(resolve, delayMs));
-    return implementation(...parameters);
-  });
 }
