@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { START_DELAY_MS } from '../src/domain/activeBrew';
-import { createRunningBrew } from './fixtures/brews';
-import { LAUNCH_TIME_MS } from './fixtures/clock';
 import { advanceTime, press, renderApp, type RenderOptions } from './renderApp';
 
 /** Opens Recipe Detail from Home. */
@@ -23,14 +21,6 @@ export async function beginBrew(brewerName?: string, recipeName?: string) {
   await openRecipe(brewerName, recipeName);
   await press('Start brew');
   await advanceTime(START_DELAY_MS);
-}
-
-/** A stored brew that is `elapsedSec` into its recipe when the app launches. */
-export function createBrewAt(
-  elapsedSec: number,
-  overrides?: Parameters<typeof createRunningBrew>[0],
-) {
-  return createRunningBrew({ startedAt: LAUNCH_TIME_MS - elapsedSec * 1000, ...overrides });
 }
 
 export function getHeading(name: string | RegExp) {

@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import type { BrewEntry } from '../src/domain/brewEntry';
-import { createBrewAt } from './brewActions';
 import type { FakeServices } from './fakes/fakeServices';
-import { LAUNCH_TIME_MS } from './fixtures/clock';
+import { createFinishedBrew } from './fixtures/brews';
 import { listStoredEntries } from './fixtures/storedValues';
 import { openBrewRow, renderJournal } from './journalActions';
 import { press, renderApp, type RenderOptions, typeText } from './renderApp';
-
-/** A stored brew whose time ran out at the moment of the launch. */
-export function createFinishedBrew() {
-  return createBrewAt(180, { state: 'finished', endedAt: LAUNCH_TIME_MS });
-}
 
 export async function openTimedForm(options?: RenderOptions) {
   const app = await renderApp({ brew: createFinishedBrew(), ...options });

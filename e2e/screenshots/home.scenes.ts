@@ -1,3 +1,4 @@
+import { createFinishedBrew } from '../../test/fixtures/brews';
 import { createEntry } from '../../test/fixtures/entries';
 import { injectStorageFault } from './previewStorage';
 import { CONE_RECIPE_ID, SAMPLE_ENTRIES, SWITCH_RECIPE_ID } from './sceneData';
@@ -22,13 +23,17 @@ test('unrated brew that needs cool water', async ({ app, t }) => {
   await app.captureScreen('home-unrated');
 });
 
-test('brew in progress, then unlogged', async ({ app, t }) => {
+test('brew in progress', async ({ app, t }) => {
   await app.launch();
   await app.startBrew(CONE_RECIPE_ID);
   await app.pressControl(t('timer.controls.minimize'));
   await app.advanceBrewTo(51);
   await app.captureScreen('home-brewing');
-  await app.advanceBrewTo(180);
+});
+
+test('unlogged brew', async ({ app, t }) => {
+  await app.launch({ brew: createFinishedBrew() });
+  await app.waitForText(t('home.hero.unlogged'));
   await app.captureScreen('home-unlogged');
 });
 

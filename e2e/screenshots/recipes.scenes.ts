@@ -1,4 +1,5 @@
 import { BREWER_IDS } from '../../src/domain/recipe';
+import { createFinishedBrew } from '../../test/fixtures/brews';
 import { IMPERIAL_UNITS } from '../../test/fixtures/localization';
 import { CONE_RECIPE_ID, ICED_RECIPE_ID, SAMPLE_ENTRIES, SWITCH_RECIPE_ID } from './sceneData';
 import { test } from './sceneTest';
@@ -57,6 +58,12 @@ test('start during another brew', async ({ app, t }) => {
   await app.openRecipe(ICED_RECIPE_ID);
   await app.pressControl(t('recipeDetail.start'));
   await app.captureScreen('recipe-conflict-running');
-  await app.advanceBrewTo(180);
+});
+
+test('start with an unlogged brew', async ({ app, t }) => {
+  await app.launch({ brew: createFinishedBrew() });
+  await app.openRecipe(ICED_RECIPE_ID);
+  await app.pressControl(t('recipeDetail.start'));
+  await app.waitForText(t('timer.stop.title'));
   await app.captureScreen('recipe-conflict-unlogged');
 });

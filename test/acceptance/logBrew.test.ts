@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { DONE_VIEW_DURATION_MS } from '../../src/screens/BrewTimerScreen';
-import { beginBrew, createBrewAt, getHeading } from '../brewActions';
+import { beginBrew, getHeading } from '../brewActions';
+import { createBrewAt } from '../fixtures/brews';
 import { LAUNCH_TIME_MS } from '../fixtures/clock';
 import { createEntry } from '../fixtures/entries';
 import { IMPERIAL_UNITS } from '../fixtures/localization';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 
-import { createBrewAt, getHeading, openRecipe } from '../brewActions';
+import { getHeading, openRecipe } from '../brewActions';
+import { createBrewAt } from '../fixtures/brews';
 import { createEntry } from '../fixtures/entries';
 import { normalizeSpaces } from '../fixtures/localization';
 import { listStoredEntries } from '../fixtures/storedValues';

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { STORAGE_TIMEOUT_MS } from '../../src/services/asyncCalls';
 import { ACTIVE_BREW_KEY, SETTINGS_KEY } from '../../src/services/storageFormat';
-import { createBrewAt, getHeading } from '../brewActions';
+import { getHeading } from '../brewActions';
 import { injectFault } from '../fakes/faults';
+import { createBrewAt } from '../fixtures/brews';
 import { LAUNCH_TIME_MS } from '../fixtures/clock';
 import { createEntry } from '../fixtures/entries';
 import { buildStoredValues } from '../fixtures/storedValues';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBrewAt, getHeading, openRecipe } from '../../brewActions';
+import { getHeading, openRecipe } from '../../brewActions';
+import { createBrewAt } from '../../fixtures/brews';
 import { advanceTime, press, renderApp } from '../../renderApp';
 
 describe('steps', () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { beginBrew, createBrewAt, getHeading } from '../../brewActions';
+import { beginBrew, getHeading } from '../../brewActions';
 import { hangForever } from '../../fakes/faults';
+import { createBrewAt } from '../../fixtures/brews';
 import { advanceTime, press, renderApp } from '../../renderApp';
 
 describe('count-in', () => {

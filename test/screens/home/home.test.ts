@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBrewAt, getHeading } from '../../brewActions';
+import { getHeading } from '../../brewActions';
 import { hangForever } from '../../fakes/faults';
+import { createBrewAt, createFinishedBrew } from '../../fixtures/brews';
 import { createEntry } from '../../fixtures/entries';
-import { createFinishedBrew } from '../../logBrewActions';
 import { advanceTime, press, renderApp } from '../../renderApp';
 
 it.each([

@@ -4,6 +4,7 @@ import { generateJournal } from '../../../dev/sampleJournal';
 import { ENTRY_KEY_PREFIX } from '../../../src/services/storageFormat';
 import { getHeading } from '../../brewActions';
 import type { FakeServices } from '../../fakes/fakeServices';
+import { injectFault } from '../../fakes/faults';
 import { TODAY } from '../../fixtures/clock';
 import { createEntry } from '../../fixtures/entries';
 import { listStoredEntries } from '../../fixtures/storedValues';
@@ -14,9 +15,7 @@ describe('while the journal is loading', () => {
   const READ_DELAY_MS = 1000;
 
   function delayRead({ storage }: FakeServices) {
-    storage.getAllKeys.mockImplementationOnce(
-      () => new Promise(resolve => setTimeout(resolve, READ_DELAY_MS, [...storage.values.keys()])),
-    );
+    injectFault([storage.getAllKeys], 'takes effect late', { delayMs: READ_DELAY_MS });
   }
 
   beforeEach(async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { injectFault } from '../../fakes/faults';
 import { createEntry } from '../../fixtures/entries';
 import { IMPERIAL_UNITS } from '../../fixtures/localization';
 import {
@@ -92,9 +93,7 @@ describe('the beans', () => {
   ];
 
   function delayJournalRead({ storage }) {
-    storage.getAllKeys.mockImplementationOnce(
-      () => new Promise(resolve => setTimeout(() => resolve([...storage.values.keys()]), 1000)),
-    );
+    injectFault([storage.getAllKeys], 'takes effect late', { delayMs: 1000 });
   }
 
   it('have no suggestions before an edit', async () => {

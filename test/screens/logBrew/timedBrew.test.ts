@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { DRAINING_WINDOW_MS } from '../../../src/domain/drawdown';
 import { DONE_VIEW_DURATION_MS } from '../../../src/screens/BrewTimerScreen';
-import { createBrewAt } from '../../brewActions';
-import { createRunningBrew } from '../../fixtures/brews';
+import { createBrewAt, createFinishedBrew, createRunningBrew } from '../../fixtures/brews';
 import { createEntry } from '../../fixtures/entries';
-import { createFinishedBrew, getField, openTimedForm, saveForm } from '../../logBrewActions';
+import { getField, openTimedForm, saveForm } from '../../logBrewActions';
 import { advanceTime, press, renderApp } from '../../renderApp';
 
 const DRAINING_PROMPT = 'Still draining? Tap when it ends';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/hooks/useDoubleTapGuard';
-import { createBrewAt, getHeading, openRecipe, renderRecipe } from '../../brewActions';
+import { getHeading, openRecipe, renderRecipe } from '../../brewActions';
+import { createBrewAt } from '../../fixtures/brews';
 import { advanceTime, press, renderApp } from '../../renderApp';
 
 describe('"Before you start"', () => {

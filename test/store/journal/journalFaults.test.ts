@@ -4,9 +4,9 @@ import {
   restoreJournal,
 } from '../../../src/store/journal/journalTaskThunks';
 import { deleteEntry, loadJournal, saveEntry } from '../../../src/store/journal/journalThunks';
-import { createBrewAt } from '../../brewActions';
 import { FAULTS, injectFault, LATE_DELAY_MS } from '../../fakes/faults';
 import { createBackupText, createNumberedEntries, editNotes } from '../../fixtures/backups';
+import { createBrewAt } from '../../fixtures/brews';
 import { LAUNCH_TIME_MS } from '../../fixtures/clock';
 import { launchJournal } from '../launchJournal';
 import { advanceTime } from '../launchStore';

@@ -1,9 +1,9 @@
 import { ENTRY_KEY_PREFIX } from '../../../src/services/storageFormat';
 import { backUpJournal, deleteAllEntries } from '../../../src/store/journal/journalTaskThunks';
 import { deleteEntry, saveEntry } from '../../../src/store/journal/journalThunks';
-import { createBrewAt } from '../../brewActions';
 import { injectFault } from '../../fakes/faults';
 import { createNumberedEntries, editNotes, UNREADABLE_ENTRY_KEY } from '../../fixtures/backups';
+import { createBrewAt } from '../../fixtures/brews';
 import { launchJournal } from '../launchJournal';
 import { advanceTime } from '../launchStore';
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createBrewAt, getHeading, openRecipe } from '../../brewActions';
+import { getHeading, openRecipe } from '../../brewActions';
 import { hangForever } from '../../fakes/faults';
+import { createBrewAt } from '../../fixtures/brews';
 import { HOUR_MS } from '../../fixtures/clock';
 import { createEntry } from '../../fixtures/entries';
 import { press, renderApp, typeText } from '../../renderApp';
