@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { type AppTheme, RADII, SCREEN_MARGIN, SPACING, useThemedStyles } from '../../theme';
 import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
@@ -33,7 +33,6 @@ export interface SheetProps {
  */
 export function Sheet({ title, outcome, onClose, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useThemedStyles(buildStyles);
   const bottomInset = useBottomInset();
   const [isShown, setIsShown] = useState(false);
@@ -47,8 +46,7 @@ export function Sheet({ title, outcome, onClose, children }: PropsWithChildren<S
     offsetY.set(withTiming(0, SLIDE_TIMING));
   }, [offsetY]);
 
-  // A modal would otherwise stay above the screen that covers its own.
-  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+  useCloseOnBlur(onClose);
 
   return (
     <Modal

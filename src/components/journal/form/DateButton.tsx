@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useCloseOnBlur } from '../../../hooks/useCloseOnBlur';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { useServices } from '../../../services/ServicesContext';
@@ -30,10 +31,16 @@ export function DateButton({ date, onChange }: DateButtonProps) {
     setIsPickerVisible(true);
   }
 
-  function confirmDate(pickedDate: string): void {
+  function closePicker(): void {
     setIsPickerVisible(false);
+  }
+
+  function confirmDate(pickedDate: string): void {
+    closePicker();
     onChange(pickedDate);
   }
+
+  useCloseOnBlur(closePicker);
 
   return (
     <>
@@ -49,7 +56,7 @@ export function DateButton({ date, onChange }: DateButtonProps) {
         confirmLabel={t('logBrew.date.confirm')}
         cancelLabel={t('common.cancel')}
         onConfirm={confirmDate}
-        onCancel={() => setIsPickerVisible(false)}
+        onCancel={closePicker}
       />
     </>
   );
