@@ -1,24 +1,33 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { type ActiveBrew, isBrewInProgress } from '../domain/activeBrew';
+import type { ActiveBrew } from '../domain/activeBrew';
 import type { AnalyticsEvent } from '../services/analytics/analyticsEvents';
 import { createAnalytics } from '../services/analytics/analyticsQueue';
 import { selectEntry } from './journal/journalSelectors';
 import { setEntry, setTaskResult } from './journal/journalSlice';
 import type { JournalTaskResult } from './journal/journalTask';
-import { setBrew } from './timer/timerSlice';
 import type { EffectContext, RootState } from './types';
 import { watchValue } from './watchState';
 
-function getBrewEvent(brew: ActiveBrew, previousBrew: ActiveBrew | null): AnalyticsEvent | null {
-  const { recipeId, state } = brew;
-  if (brew.id !== previousBrew?.id) {
-    return { name: 'brewStarted', properties: { recipeId } };
+/** A stop can be undone, so it counts once the stopped brew is logged, discarded or replaced. */
+function listBrewEvents(
+  brew: ActiveBrew | null,
+  previousBrew: ActiveBrew | null,
+): AnalyticsEvent[] {
+  const events: AnalyticsEvent[] = [];
+  const isSameBrew = brew?.id === previousBrew?.id;
+  if (previousBrew?.state === 'stopped' && !isSameBrew) {
+    const { recipeId } = previousBrew;
+    events.push({ name: 'brewEnded', properties: { recipeId, outcome: 'stopped' } });
   }
-  if (isBrewInProgress(previousBrew) && (state === 'finished' || state === 'stopped')) {
-    return { name: 'brewEnded', properties: { recipeId, outcome: state } };
+  if (brew !== null && !isSameBrew) {
+    events.push({ name: 'brewStarted', properties: { recipeId: brew.recipeId } });
   }
-  return null;
+  if (brew?.state === 'finished' && previousBrew?.state !== 'finished') {
+    const { recipeId } = brew;
+    events.push({ name: 'brewEnded', properties: { recipeId, outcome: 'finished' } });
+  }
+  return events;
 }
 
 function getTaskEvent(result: JournalTaskResult | null): AnalyticsEvent | null {
@@ -32,10 +41,7 @@ function getTaskEvent(result: JournalTaskResult | null): AnalyticsEvent | null {
   }
 }
 
-function getEvent(action: UnknownAction, previousState: RootState): AnalyticsEvent | null {
-  if (setBrew.match(action)) {
-    return getBrewEvent(action.payload, previousState.timer.brew);
-  }
+function getJournalEvent(action: UnknownAction, previousState: RootState): AnalyticsEvent | null {
   if (setEntry.match(action) && selectEntry(previousState, action.payload.id) === null) {
     const { brewerId, source } = action.payload;
     return { name: 'entryAdded', properties: { brewerId, source } };
@@ -53,8 +59,10 @@ export function startAnalyticsTracking(context: EffectContext): void {
   );
   context.startListening({
     predicate: (_action, state) => state.settings.analyticsEnabled,
-    effect: (action, { getOriginalState }) => {
-      const event = getEvent(action, getOriginalState());
+    effect: (action, { getState, getOriginalState }) => {
+      const previousState = getOriginalState();
+      listBrewEvents(getState().timer.brew, previousState.timer.brew).forEach(analytics.trackEvent);
+      const event = getJournalEvent(action, previousState);
       if (event !== null) {
         analytics.trackEvent(event);
       }

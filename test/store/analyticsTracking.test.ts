@@ -5,6 +5,8 @@ import {
 import { backUpJournal } from '../../src/store/journal/journalTaskThunks';
 import { saveEntry } from '../../src/store/journal/journalThunks';
 import { changeSettings } from '../../src/store/settingsSlice';
+import { stopActiveBrew } from '../../src/store/timer/brewThunks';
+import { discardBrew, setBrew } from '../../src/store/timer/timerSlice';
 import { injectFault, LATE_DELAY_MS } from '../fakes/faults';
 import { createNumberedEntries, editNotes } from '../fixtures/backups';
 import { createEntry } from '../fixtures/entries';
@@ -20,6 +22,10 @@ function launchWithoutSink() {
 
 function listSentEvents({ analyticsSink }) {
   return analyticsSink.sendEvents.mock.calls.flatMap(([events]) => events);
+}
+
+function listSentOutcomes(services) {
+  return listSentEvents(services).flatMap(event => event.properties.outcome ?? []);
 }
 
 function listQueuedEvents({ storage }) {
@@ -39,6 +45,28 @@ describe('events', () => {
       { name: 'brewStarted', properties: { recipeId } },
       { name: 'brewEnded', properties: { recipeId, outcome: 'finished' } },
     ]);
+  });
+
+  it('does not track a stop that is undone', async () => {
+    const { services, dispatch, getState, startBrew } = await launchJournal();
+    await startBrew();
+    const runningBrew = getState().timer.brew;
+
+    await dispatch(stopActiveBrew());
+    await dispatch(setBrew(runningBrew));
+    await advanceTime(300_000);
+
+    expect(listSentOutcomes(services)).toEqual(['finished']);
+  });
+
+  it('tracks the stop of a brew that is discarded', async () => {
+    const { services, dispatch, startBrew } = await launchJournal();
+    await startBrew();
+
+    await dispatch(stopActiveBrew());
+    await dispatch(discardBrew());
+
+    expect(listSentOutcomes(services)).toEqual(['stopped']);
   });
 
   it('tracks a new entry without its id or any typed text', async () => {
