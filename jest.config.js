@@ -18,4 +18,6 @@ module.exports = {
   testTimeout: 120_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  // Otherwise a worker grows to 2 GB, and freeing that exceeds Jest's 500 ms timeout for its exit.
+  workerIdleMemoryLimit: '400MB',
 };
