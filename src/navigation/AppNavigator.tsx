@@ -5,9 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
 
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { ArticleScreen } from '../screens/ArticleScreen';
 import { BeanBrewsScreen } from '../screens/BeanBrewsScreen';
 import { BrewDetailScreen } from '../screens/BrewDetailScreen';
@@ -21,10 +21,11 @@ import { RecipeListScreen } from '../screens/RecipeListScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ignoreFailure } from '../services/asyncCalls';
 import { useServices } from '../services/ServicesContext';
-import { setTimerRequested } from '../store/timer/timerSlice';
+import type { RootState } from '../store/types';
 import { type AppTheme, useThemedStyles } from '../theme';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { TimerRequestHandler } from './TimerRequestHandler';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -46,19 +47,13 @@ function buildNavigationTheme({ isDark, colors }: AppTheme): Theme {
 }
 
 export function AppNavigator() {
-  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { splashScreen } = useServices();
   const navigationTheme = useThemedStyles(buildNavigationTheme);
   const navigation = useNavigationContainerRef<StackParamList>();
-  const isTimerRequested = useAppSelector(state => state.timer.isTimerRequested);
-  const [initialState] = useState(isTimerRequested ? TIMER_STATE : undefined);
-
-  useEffect(() => {
-    if (isTimerRequested) {
-      navigation.navigate('BrewTimer', undefined, { pop: true });
-      dispatch(setTimerRequested(false));
-    }
-  }, [dispatch, isTimerRequested, navigation]);
+  const [initialState] = useState(
+    store.getState().timer.isTimerRequested ? TIMER_STATE : undefined,
+  );
 
   return (
     <NavigationContainer
@@ -83,6 +78,7 @@ export function AppNavigator() {
           <Stack.Screen name="LogBrew" component={LogBrewScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <TimerRequestHandler navigation={navigation} />
     </NavigationContainer>
   );
 }
